@@ -1,0 +1,89 @@
+"""Sessions: a signed token names a row, so deleting the row revokes the token."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stoopside.auth.models import UserSession
+from stoopside.errors import ForbiddenError, UnauthenticatedError
+from stoopside.orm import get_current_time, match_ids
+from stoopside.settings import Settings
+from stoopside.users.models import Role, User
+
+IDLE_TIMEOUT = timedelta(days=90)
+# last_used_at is written at most this often, so that most requests write nothing.
+RENEWAL_INTERVAL = timedelta(hours=12)
+TOKEN_ALGORITHM = "HS256"
+
+SELECT_SESSION = (
+    select(User.id, User.role, UserSession.last_used_at)
+    .join_from(UserSession, User)
+    .where(UserSession.id == bindparam("session_id"), ~User.suspended)
+)
+
+
+class AccountSuspendedError(ForbiddenError):
+    code = "account_suspended"
+
+
+@dataclass(frozen=True)
+class Principal:
+    """The authenticated user of a request."""
+
+    id: UUID
+    session_id: UUID
+    is_organizer: bool
+
+
+async def create_session_token(session: AsyncSession, settings: Settings, user: User) -> str:
+    if user.suspended:
+        raise AccountSuspendedError(f"user_id={user.id} is suspended")
+    user_session = UserSession(user_id=user.id)
+    session.add(user_session)
+    await session.flush()
+    key = _load_signing_key(settings)
+    return jwt.encode({"sid": str(user_session.id)}, key, TOKEN_ALGORITHM)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
+    key = _load_signing_key(settings)
+    try:
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("token is malformed or has an invalid signature") from error
+    session_id = UUID(claims["sid"])
+    connection = await session.connection()
+    row = (await connection.execute(SELECT_SESSION, {"session_id": session_id})).one_or_none()
+    now = get_current_time()
+    if row is None or row.last_used_at < now - IDLE_TIMEOUT:
+        raise UnauthenticatedError("session has expired or was revoked")
+    if row.last_used_at < now - RENEWAL_INTERVAL:
+        await session.execute(
+            update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
+        )
+        await session.commit()
+    return Principal(id=row.id, session_id=session_id, is_organizer=row.role == Role.ORGANIZER)
+
+
+async def filter_active_session_ids(
+    session: AsyncSession, session_ids: Iterable[UUID]
+) -> set[UUID]:
+    statement = (
+        select(UserSession.id)
+        .join(User)
+        .where(match_ids(UserSession.id, session_ids), ~User.suspended)
+    )
+    return set(await session.scalars(statement))
+
+
+async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)

@@ -1,0 +1,49 @@
+from collections.abc import Iterable
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stoopside.buildings.models import Building
+from stoopside.buildings.schemas import BuildingProgress, BuildingRead
+from stoopside.orm import get_row, get_schema_columns, match_ids
+from stoopside.pagination import Page, PageRequest, fetch_page
+
+PROGRESS_COLUMNS = get_schema_columns(Building, BuildingProgress)
+READ_COLUMNS = get_schema_columns(Building, BuildingRead)
+
+
+async def read_building(session: AsyncSession, building_id: UUID) -> BuildingRead:
+    row = await get_row(session, select(*READ_COLUMNS), Building, building_id)
+    return BuildingRead.model_validate(row)
+
+
+async def list_campaign_buildings(
+    session: AsyncSession, campaign_id: UUID, paging: PageRequest, street_id: UUID | None
+) -> Page[BuildingRead]:
+    statement = select(*READ_COLUMNS).where(Building.campaign_id == campaign_id)
+    if street_id is not None:
+        statement = statement.where(Building.street_id == street_id)
+    return await fetch_page(
+        session, statement, paging, order_by=[Building.id], build_item=BuildingRead.model_validate
+    )
+
+
+async def list_progress(
+    session: AsyncSession, building_ids: Iterable[UUID]
+) -> list[BuildingProgress]:
+    statement = select(*PROGRESS_COLUMNS).where(match_ids(Building.id, building_ids))
+    return [BuildingProgress.model_validate(row) for row in await session.execute(statement)]
+
+
+async def get_recent_versions(
+    session: AsyncSession, campaign_id: UUID, max_age: timedelta
+) -> dict[UUID, int]:
+    """Return the version of each building that changed within `max_age`."""
+    rows = await session.execute(
+        select(Building.id, Building.version).where(
+            Building.campaign_id == campaign_id, Building.changed_at > func.now() - max_age
+        )
+    )
+    return {row.id: row.version for row in rows}

@@ -1,0 +1,113 @@
+"""The locking and counting that every change to knocked doors goes through.
+
+The statements are built once and run on the connection, without ORM instances, because they are
+on the path of every door log.
+"""
+
+from collections.abc import Collection, Mapping
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Integer, any_, bindparam, exists, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stoopside.buildings.models import Building
+from stoopside.buildings.queries import PROGRESS_COLUMNS
+from stoopside.buildings.schemas import BuildingProgress
+from stoopside.campaigns.locks import build_lock_key
+from stoopside.campaigns.models import Campaign, CampaignSignup, CampaignStatus
+from stoopside.orm import UUID_ARRAY
+from stoopside.streets.service import StreetDelta, add_to_street_totals
+
+
+class LockedBuilding(NamedTuple):
+    id: UUID
+    campaign_id: UUID
+    street_id: UUID
+    team_id: UUID | None
+    address: str
+    door_count: int
+    doors_knocked: int
+    campaign_status: CampaignStatus
+    is_user_signed_up: bool
+
+
+_building_ids = bindparam("building_ids", type_=UUID_ARRAY)
+_campaign_ids = (
+    select(Building.campaign_id)
+    .where(Building.id == any_(_building_ids))
+    .distinct()
+    .order_by(Building.campaign_id)
+    .subquery()
+)
+_deltas = (
+    func.unnest(_building_ids, bindparam("knocked_deltas", type_=ARRAY(Integer)))
+    .table_valued("building_id", "knocked_delta")
+    .render_derived()
+)
+
+LOCK_CAMPAIGNS_SHARED = select(
+    func.pg_advisory_xact_lock_shared(build_lock_key(_campaign_ids.c.campaign_id))
+)
+LOCK_BUILDINGS = (
+    select(
+        Building.id,
+        Building.campaign_id,
+        Building.street_id,
+        Building.team_id,
+        Building.address,
+        Building.door_count,
+        Building.doors_knocked,
+        Campaign.status,
+        exists().where(
+            CampaignSignup.campaign_id == Building.campaign_id,
+            CampaignSignup.user_id == bindparam("user_id"),
+        ),
+    )
+    .join_from(Building, Campaign)
+    .where(Building.id == any_(_building_ids))
+    .order_by(Building.id)
+    .with_for_update(of=Building, key_share=True)
+)
+UPDATE_DOORS_KNOCKED = (
+    update(Building)
+    .where(Building.id == _deltas.c.building_id)
+    .values(doors_knocked=Building.doors_knocked + _deltas.c.knocked_delta)
+    .returning(*PROGRESS_COLUMNS)
+)
+
+
+async def lock_buildings(
+    session: AsyncSession, building_ids: Collection[UUID], user_id: UUID
+) -> dict[UUID, LockedBuilding]:
+    """Take the campaigns' shared locks, then the row locks in id order to exclude deadlocks."""
+    connection = await session.connection()
+    await connection.execute(LOCK_CAMPAIGNS_SHARED, {"building_ids": list(building_ids)})
+    rows = await connection.execute(
+        LOCK_BUILDINGS, {"building_ids": list(building_ids), "user_id": user_id}
+    )
+    return {row.id: LockedBuilding(*row) for row in rows}
+
+
+async def add_knocked_doors(
+    session: AsyncSession, knocked_deltas: Mapping[LockedBuilding, int]
+) -> list[BuildingProgress]:
+    """Add each delta to its building and street. A zero delta still advances the versions."""
+    if not knocked_deltas:
+        return []
+    connection = await session.connection()
+    rows = await connection.execute(
+        UPDATE_DOORS_KNOCKED,
+        {
+            "building_ids": [building.id for building in knocked_deltas],
+            "knocked_deltas": list(knocked_deltas.values()),
+        },
+    )
+    await add_to_street_totals(
+        session,
+        (
+            StreetDelta(building.street_id, knocked_delta=delta)
+            for building, delta in knocked_deltas.items()
+        ),
+    )
+    return [BuildingProgress.model_validate(row) for row in rows]

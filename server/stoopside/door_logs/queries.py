@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from stoopside.buildings.models import Building
+from stoopside.door_logs.models import DoorLog
+from stoopside.door_logs.schemas import DoorLogRead
+from stoopside.orm import get_row
+from stoopside.pagination import Page, PageRequest, fetch_page
+from stoopside.users.models import User
+
+_corrector = aliased(User)
+
+SELECT_LOGS = (
+    select(
+        *DoorLog.__table__.columns,
+        User.display_name.label("author_name"),
+        _corrector.display_name.label("corrected_by_name"),
+        Building.address,
+        Building.door_count.label("building_door_count"),
+        Building.doors_knocked.label("building_doors_knocked"),
+    )
+    .join_from(DoorLog, Building)
+    .outerjoin(User, User.id == DoorLog.user_id)
+    .outerjoin(_corrector, _corrector.id == DoorLog.corrected_by_id)
+    .where(~DoorLog.removed)
+)
+
+
+async def read_log(session: AsyncSession, log_id: UUID) -> DoorLogRead:
+    return DoorLogRead.model_validate(await get_row(session, SELECT_LOGS, DoorLog, log_id))
+
+
+async def list_logs(
+    session: AsyncSession, paging: PageRequest, *conditions: ColumnElement[bool]
+) -> Page[DoorLogRead]:
+    """List the logs that match `conditions`, newest first."""
+    return await fetch_page(
+        session,
+        SELECT_LOGS.where(*conditions),
+        paging,
+        order_by=[DoorLog.logged_at, DoorLog.id],
+        descending=True,
+        build_item=DoorLogRead.model_validate,
+    )

@@ -1,0 +1,116 @@
+import asyncio
+import logging
+import time
+from collections.abc import Iterable
+from datetime import timedelta
+from uuid import UUID
+
+from stoopside.buildings.queries import get_recent_versions, list_progress
+from stoopside.database import DATABASE_ERRORS, SessionFactory
+from stoopside.live.connection import LiveConnection, broadcast_frame
+from stoopside.live.schemas import InvalidateFrame, TotalFrame
+from stoopside.streets.service import list_street_progress
+
+logger = logging.getLogger(__name__)
+
+MIN_FRAME_INTERVAL_SECONDS = 0.025
+# Bounds the share of a worker that broadcasting takes as a campaign gains subscribers.
+MAX_MESSAGES_PER_SECOND = 12_000
+RETRY_DELAY_SECONDS = 0.5
+# A row's changed_at precedes its commit, so each resynchronization overlaps the previous one.
+RESYNC_OVERLAP_SECONDS = 10
+
+
+class CampaignChannel:
+    """Broadcasts one campaign's totals to this worker's subscribers.
+
+    One task reads and sends, so frames are in order. It sends at once when idle, and changes
+    that arrive during a broadcast are coalesced into the next frame.
+    """
+
+    def __init__(self, campaign_id: UUID, session_factory: SessionFactory) -> None:
+        self.subscribers: set[LiveConnection] = set()
+        self._campaign_id = campaign_id
+        self._session_factory = session_factory
+        self._new_subscribers: set[LiveConnection] = set()
+        self._changed_building_ids: set[UUID] = set()
+        self._sent_building_versions: dict[UUID, int] = {}
+        self._sent_street_versions: dict[UUID, int] = {}
+        self._resynchronized_at = time.monotonic()
+        self._has_work = asyncio.Event()
+        self._task = asyncio.create_task(self._run_broadcasts())
+
+    def add_subscriber(self, connection: LiveConnection) -> None:
+        self.subscribers.add(connection)
+        self._new_subscribers.add(connection)
+        self._has_work.set()
+
+    def remove_subscriber(self, connection: LiveConnection) -> None:
+        """The task ends with the last subscriber."""
+        self.subscribers.discard(connection)
+        if not self.subscribers:
+            self._has_work.set()
+
+    def mark_buildings_changed(self, building_ids: Iterable[UUID]) -> None:
+        self._changed_building_ids.update(building_ids)
+        self._has_work.set()
+
+    def send_invalidation(self) -> None:
+        frame = InvalidateFrame(type="invalidate", campaign_id=self._campaign_id)
+        broadcast_frame(self.subscribers, frame)
+        self._has_work.set()
+
+    async def resynchronize_totals(self) -> None:
+        """Broadcast changes whose event was lost, as when a worker died after its commit."""
+        started_at = time.monotonic()
+        max_age = timedelta(seconds=started_at - self._resynchronized_at + RESYNC_OVERLAP_SECONDS)
+        async with self._session_factory() as session:
+            versions = await get_recent_versions(session, self._campaign_id, max_age)
+        self._resynchronized_at = started_at
+        self.mark_buildings_changed(
+            building_id
+            for building_id, version in versions.items()
+            if version > self._sent_building_versions.get(building_id, 0)
+        )
+
+    async def _run_broadcasts(self) -> None:
+        while await self._has_work.wait() and self.subscribers:
+            self._has_work.clear()
+            building_ids, self._changed_building_ids = self._changed_building_ids, set()
+            try:
+                await self._broadcast_totals(building_ids)
+            except DATABASE_ERRORS as error:
+                logger.warning("reading campaign_id=%s failed: %r", self._campaign_id, error)
+                self.mark_buildings_changed(building_ids)
+                await asyncio.sleep(RETRY_DELAY_SECONDS)
+            await asyncio.sleep(
+                max(MIN_FRAME_INTERVAL_SECONDS, len(self.subscribers) / MAX_MESSAGES_PER_SECOND)
+            )
+
+    async def _broadcast_totals(self, building_ids: set[UUID]) -> None:
+        async with self._session_factory() as session:
+            # Streets are read last, so that the total includes every building of the frame.
+            buildings = await list_progress(session, building_ids) if building_ids else []
+            streets = await list_street_progress(session, self._campaign_id)
+        snapshot = TotalFrame(
+            type="total",
+            campaign_id=self._campaign_id,
+            doors_knocked=sum(street.doors_knocked for street in streets),
+            streets=streets,
+            buildings=buildings,
+        )
+        new_subscribers, self._new_subscribers = self._new_subscribers & self.subscribers, set()
+        if new_subscribers:
+            broadcast_frame(new_subscribers, snapshot)
+
+        street_versions = {street.id: street.version for street in streets}
+        if buildings or street_versions != self._sent_street_versions:
+            changed_streets = [
+                street
+                for street in streets
+                if street.version != self._sent_street_versions.get(street.id)
+            ]
+            update = snapshot.model_copy(update={"streets": changed_streets})
+            broadcast_frame(self.subscribers - new_subscribers, update)
+        self._sent_street_versions = street_versions
+        self._sent_building_versions |= {building.id: building.version for building in buildings}

@@ -1,0 +1,37 @@
+import asyncio
+import logging
+
+from sqlalchemy import ARRAY, Text, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from stoopside.database import DATABASE_ERRORS
+from stoopside.live.events import NOTIFY_CHANNEL, LiveEvent
+
+logger = logging.getLogger(__name__)
+
+NOTIFY_ALL = select(
+    func.pg_notify(NOTIFY_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
+
+
+class EventPublisher:
+    """Sends events to every worker. Events that arrive during a send share the next one."""
+
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+        self._pending_payloads: list[str] = []
+        self._lock = asyncio.Lock()
+
+    async def publish_events(self, events: list[LiveEvent]) -> None:
+        """Call after the commit: NOTIFY inside a transaction serializes all commits."""
+        self._pending_payloads += [event.model_dump_json() for event in events]
+        async with self._lock:
+            payloads, self._pending_payloads = self._pending_payloads, []
+            if not payloads:
+                return
+            try:
+                async with self._engine.connect() as connection:
+                    await connection.execute(NOTIFY_ALL, {"payloads": payloads})
+            except DATABASE_ERRORS as error:
+                # The periodic resynchronization delivers the totals instead.
+                logger.warning("NOTIFY failed for event_count=%d: %r", len(payloads), error)

@@ -1,0 +1,82 @@
+import logging
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+from typing import Annotated
+
+import aiosmtplib
+from fastapi import Depends, Request
+from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from tenacity import retry, retry_if_result, stop_after_attempt, wait_exponential
+
+from stoopside.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+MAX_ATTEMPT_COUNT = 5
+SMTP_TIMEOUT_SECONDS = 20
+
+templates = Environment(
+    loader=PackageLoader("stoopside.mail"),
+    autoescape=select_autoescape(),
+    undefined=StrictUndefined,
+)
+
+
+class Mailer:
+    def __init__(self, settings: Settings) -> None:
+        self._settings = settings
+
+    async def send_mail(
+        self, recipient: str, subject: str, template_name: str, **context: object
+    ) -> None:
+        """Send the text and HTML renderings of a template. A failure is logged, not raised."""
+        context |= {"subject": subject, "movement_name": self._settings.movement_name}
+        message = EmailMessage()
+        message["From"] = self._settings.mail_from
+        message["To"] = recipient
+        # A header cannot contain line breaks, and a subject can come from a user's title.
+        message["Subject"] = " ".join(subject.split())
+        message["Date"] = formatdate()
+        message["Message-ID"] = make_msgid(domain=self._settings.public_url.host)
+        message.set_content(templates.get_template(f"{template_name}.txt").render(context))
+        message.add_alternative(
+            templates.get_template(f"{template_name}.html").render(context), subtype="html"
+        )
+        await self._deliver_message(message)
+
+    @retry(
+        retry=retry_if_result(lambda is_delivered: not is_delivered),
+        stop=stop_after_attempt(MAX_ATTEMPT_COUNT),
+        wait=wait_exponential(exp_base=3),
+        retry_error_callback=lambda state: logger.error(
+            "mail abandoned after attempt_count=%d", state.attempt_number
+        ),
+    )
+    async def _deliver_message(self, message: EmailMessage) -> bool:
+        settings = self._settings
+        password = settings.smtp_password
+        try:
+            await aiosmtplib.send(
+                message,
+                hostname=settings.smtp_host,
+                port=settings.smtp_port,
+                username=settings.smtp_username,
+                password=password.get_secret_value() if password else None,
+                use_tls=settings.smtp_security == "tls",
+                start_tls=settings.smtp_security == "starttls",
+                local_hostname=settings.public_url.host,
+                timeout=SMTP_TIMEOUT_SECONDS,
+            )
+        except (aiosmtplib.SMTPException, OSError) as error:
+            # Only the type is logged, because an SMTP reply can quote the recipient's address.
+            logger.warning("mail %s failed: %s", message["Message-ID"], type(error).__name__)
+            return False
+        return True
+
+
+async def get_mailer(request: Request) -> Mailer:
+    mailer: Mailer = request.app.state.mailer
+    return mailer
+
+
+AppMailer = Annotated[Mailer, Depends(get_mailer)]

@@ -1,0 +1,74 @@
+from collections import Counter
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stoopside.orm import get_schema_columns
+from stoopside.streets.models import Street
+from stoopside.streets.names import build_natural_sort_key, normalize_name
+from stoopside.streets.schemas import StreetProgress, StreetRead
+
+SELECT_PROGRESS = select(*get_schema_columns(Street, StreetProgress))
+UPDATE_STREET_TOTALS = (
+    update(Street)
+    .where(Street.id == bindparam("street_id"))
+    .values(
+        door_total=Street.door_total + bindparam("door_delta"),
+        doors_knocked=Street.doors_knocked + bindparam("knocked_delta"),
+        version=Street.version + 1,
+    )
+)
+
+
+@dataclass(frozen=True)
+class StreetDelta:
+    street_id: UUID
+    door_delta: int = 0
+    knocked_delta: int = 0
+
+
+async def add_to_street_totals(session: AsyncSession, deltas: Iterable[StreetDelta]) -> None:
+    """Update each street once, in id order, so that concurrent transactions cannot deadlock."""
+    door_deltas: Counter[UUID] = Counter()
+    knocked_deltas: Counter[UUID] = Counter()
+    for delta in deltas:
+        door_deltas[delta.street_id] += delta.door_delta
+        knocked_deltas[delta.street_id] += delta.knocked_delta
+    parameters = [
+        {"street_id": street_id, "door_delta": delta, "knocked_delta": knocked_deltas[street_id]}
+        for street_id, delta in sorted(door_deltas.items())
+    ]
+    if parameters:
+        connection = await session.connection()
+        await connection.execute(UPDATE_STREET_TOTALS, parameters)
+
+
+async def list_streets(session: AsyncSession, campaign_id: UUID) -> list[StreetRead]:
+    rows = await session.execute(select(Street.__table__).filter_by(campaign_id=campaign_id))
+    streets = [StreetRead.model_validate(row) for row in rows]
+    return sorted(streets, key=lambda street: build_natural_sort_key(street.name))
+
+
+async def list_street_progress(session: AsyncSession, campaign_id: UUID) -> list[StreetProgress]:
+    rows = await session.execute(SELECT_PROGRESS.where(Street.campaign_id == campaign_id))
+    return [StreetProgress.model_validate(row) for row in rows]
+
+
+async def get_or_create_street(session: AsyncSession, campaign_id: UUID, name: str) -> Street:
+    """The caller holds the campaign's exclusive lock."""
+    name_key = normalize_name(name)
+    street = await session.scalar(
+        select(Street).filter_by(campaign_id=campaign_id, name_key=name_key)
+    )
+    if street is None:
+        street = Street(campaign_id=campaign_id, name=name, name_key=name_key)
+        session.add(street)
+        await session.flush()
+    return street
+
+
+async def delete_street_if_empty(session: AsyncSession, street_id: UUID) -> None:
+    await session.execute(delete(Street).where(Street.id == street_id, Street.door_total == 0))

@@ -1,0 +1,55 @@
+from operator import attrgetter
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stoopside.campaigns.locks import lock_campaign
+from stoopside.errors import ConflictError, InvalidFieldsError
+from stoopside.notifications.models import Subject, SubjectKind
+from stoopside.notifications.notifier import Category, Notice, Notifier
+from stoopside.orm import count_rows, get_record
+from stoopside.teams.models import MAX_TEAMS_PER_CAMPAIGN, Team, TeamMember
+from stoopside.teams.queries import select_member_ids
+from stoopside.teams.schemas import TeamCreate, TeamUpdate
+
+get_meeting = attrgetter("meet_at", "meet_place", "meet_lat", "meet_lng")
+
+
+class TooManyTeamsError(ConflictError):
+    code = "too_many_teams"
+
+
+async def create_team(session: AsyncSession, campaign_id: UUID, body: TeamCreate) -> Team:
+    await lock_campaign(session, campaign_id)
+    if await count_rows(session, Team.campaign_id == campaign_id) >= MAX_TEAMS_PER_CAMPAIGN:
+        raise TooManyTeamsError(f"campaign_id={campaign_id} has {MAX_TEAMS_PER_CAMPAIGN} teams")
+    team = Team(campaign_id=campaign_id, **body.model_dump())
+    session.add(team)
+    await session.flush()
+    return team
+
+
+async def update_team(
+    session: AsyncSession, notifier: Notifier, team_id: UUID, body: TeamUpdate
+) -> None:
+    team = await get_record(session, Team, team_id, lock=True)
+    previous_meeting = get_meeting(team)
+    body.apply_to(team)
+    member_count = await count_rows(session, TeamMember.team_id == team_id)
+    if team.capacity < member_count:
+        raise InvalidFieldsError({"capacity": f"This team already has {member_count} members."})
+    if get_meeting(team) != previous_meeting:
+        notice = Notice(
+            category=Category.TEAM,
+            title=f"{team.name}: the meeting changed",
+            body=f"Meet at {team.meet_place} on {notifier.format_time(team.meet_at)}.",
+            subject=Subject(SubjectKind.TEAM, team.id),
+            send_email=True,
+        )
+        notifier.notify_users(select_member_ids(team.id), notice)
+
+
+async def delete_team(session: AsyncSession, team: Team) -> None:
+    # Unassigning the buildings locks their rows in no fixed order, so logs must not be running.
+    await lock_campaign(session, team.campaign_id)
+    await session.delete(await get_record(session, Team, team.id))
