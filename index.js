@@ -1,0 +1,11 @@
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { getApiUrl } from './src/device/native/config';
+import { nativeDeviceServices } from './src/device/native/nativeDeviceServices';
+
+function PhoneApp() {
+  return <App device={nativeDeviceServices} apiUrl={getApiUrl()} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

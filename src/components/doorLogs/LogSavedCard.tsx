@@ -1,0 +1,35 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+interface Props {
+  knocked: number;
+  onLogMore: () => void;
+}
+
+export function LogSavedCard({ knocked, onLogMore }: Props): ReactElement {
+  const { t } = useTranslation();
+  const message = t('doorLogs.logged', { count: knocked });
+  useAnnouncement(message);
+  return (
+    <Column gap="md" style={styles.card}>
+      <IconTile icon={DoorOpen} shape="circle" />
+      <Text role="heading" variant="title" align="center">
+        {message}
+      </Text>
+      <Button label={t('doorLogs.logMore')} icon={Plus} variant="tinted" onPress={onLogMore} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingVertical: spacing.xl },
+});

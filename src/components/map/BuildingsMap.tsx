@@ -1,0 +1,89 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { MapMarker } from '../../device/componentProps';
+import type { Building } from '../../services/api/buildings';
+import { ClusterIndex, type PointGroup } from '../../utils/clustering';
+import { type Bounds, getBounds, type Point } from '../../utils/geo';
+import { StatusMark } from '../ui/StatusMark';
+import { CLUSTER_SIZE, ClusterMark } from './ClusterMark';
+import { MapFrame, type MapFrameProps } from './MapFrame';
+
+const BUILDING_MARK_SIZE = 18;
+const CLUSTER_FOCUS_SPAN_DEGREES = 0.001;
+
+type MappedBuilding = Pick<Building, 'lat' | 'lng' | 'address' | 'status'>;
+
+interface Props<Item> extends Omit<MapFrameProps, 'label' | 'onVisibleBoundsChange'> {
+  buildings: Item[];
+  onBuildingPress?: (building: Item) => void;
+}
+
+/** Rebuilds the index only when a position changes, not when a live frame changes a status. */
+function useClusterIndex(points: Point[]): ClusterIndex {
+  const [index, setIndex] = useState(() => new ClusterIndex(points));
+  if (!index.hasPositions(points)) {
+    setIndex(new ClusterIndex(points));
+  }
+  return index;
+}
+
+/** Buildings as status marks, clustered when zoomed out. A tap on a cluster zooms into it. */
+export function BuildingsMap<Item extends MappedBuilding>({
+  buildings,
+  onBuildingPress,
+  bounds,
+  markers = [],
+  ...frameProps
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const mapWidth = useWindowDimensions().width;
+  const [focusBounds, setFocusBounds] = useState<Bounds | null>(null);
+  const [visibleBounds, setVisibleBounds] = useState(bounds);
+  const index = useClusterIndex(buildings);
+  const groups = useMemo(
+    () => index.getGroups(visibleBounds, mapWidth),
+    [index, visibleBounds, mapWidth],
+  );
+
+  function buildMarker({ id, point, pointIndexes }: PointGroup): MapMarker {
+    const members = pointIndexes.map(i => buildings[i]).filter(member => member !== undefined);
+    const [building] = members;
+    if (building && members.length === 1) {
+      return {
+        id,
+        point,
+        label: `${building.address}, ${t(`buildings.status.${building.status}`)}`,
+        view: <StatusMark status={building.status} size={BUILDING_MARK_SIZE} />,
+        viewKey: building.status,
+        size: BUILDING_MARK_SIZE,
+        onPress: () => onBuildingPress?.(building),
+      };
+    }
+    const counts = {
+      count: members.length,
+      started: members.filter(member => member.status === 'started').length,
+      done: members.filter(member => member.status === 'done').length,
+    };
+    return {
+      id,
+      point,
+      label: t('campaigns.clusterLabel', counts),
+      view: <ClusterMark {...counts} />,
+      viewKey: `${counts.started}:${counts.done}`,
+      size: CLUSTER_SIZE,
+      onPress: () => setFocusBounds(getBounds(members, CLUSTER_FOCUS_SPAN_DEGREES)),
+    };
+  }
+
+  return (
+    <MapFrame
+      label={t('campaigns.mapLabel')}
+      bounds={bounds}
+      focusBounds={focusBounds}
+      markers={[...groups.map(buildMarker), ...markers]}
+      onVisibleBoundsChange={setVisibleBounds}
+      {...frameProps}
+    />
+  );
+}

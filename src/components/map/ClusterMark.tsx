@@ -1,0 +1,62 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTheme } from '../../contexts/ThemeContext';
+import { Text } from '../ui/Text';
+
+export const CLUSTER_SIZE = 44;
+const CENTER = CLUSTER_SIZE / 2;
+const RING_RADIUS = 17;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+
+interface Props {
+  count: number;
+  started: number;
+  done: number;
+}
+
+/** A ring of the buildings' statuses around their count. */
+export const ClusterMark = memo(({ count, started, done }: Props): ReactElement => {
+  const { colors } = useTheme();
+  // Each arc starts at the top and is drawn over the longer one before it.
+  const arcs = [
+    { color: colors.border, share: 1 },
+    { color: colors.statusStarted, share: (done + started) / count },
+    { color: colors.statusDone, share: done / count },
+  ];
+  return (
+    <View>
+      <Svg width={CLUSTER_SIZE} height={CLUSTER_SIZE}>
+        <Circle
+          cx={CENTER}
+          cy={CENTER}
+          r={CENTER - 1}
+          fill={colors.surface}
+          stroke={colors.shadow}
+        />
+        {arcs.map(({ color, share }) => (
+          <Circle
+            key={color}
+            cx={CENTER}
+            cy={CENTER}
+            r={RING_RADIUS}
+            fill="none"
+            stroke={color}
+            strokeWidth={4}
+            strokeDasharray={[share * RING_LENGTH, RING_LENGTH]}
+            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+          />
+        ))}
+      </Svg>
+      <View style={[StyleSheet.absoluteFill, styles.count]}>
+        <Text variant="chip" allowFontScaling={false}>
+          {count < 1000 ? count : `${Math.round(count / 1000)}k`}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  count: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '../../constants/theme';
+
+interface ColumnProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  /** Takes the space that its siblings leave. */
+  fill?: boolean;
+}
+
+interface RowProps extends ColumnProps {
+  /** Pushes the children to both ends. */
+  spread?: boolean;
+  wrap?: boolean;
+}
+
+export function Column({ gap, fill, style, ...props }: ColumnProps): ReactElement {
+  return <View style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} {...props} />;
+}
+
+export function Row({ gap = 'sm', spread, wrap, style, ...props }: RowProps): ReactElement {
+  return (
+    <Column
+      gap={gap}
+      style={[styles.row, spread && styles.spread, wrap && styles.wrap, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+});

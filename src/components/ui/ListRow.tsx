@@ -1,0 +1,86 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconComponent } from '../../constants/icon';
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** What `leading` and `trailing` show, in words, for screen readers. */
+  extraLabel?: string;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  /** A control is reachable here only in a row that has no `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  extraLabel,
+  icon: Icon,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress),
+  isDestructive,
+  isSelected,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {Icon && <Icon size={22} color={isDestructive ? colors.danger : colors.primary} />}
+      {leading}
+      <Row fill wrap style={styles.body}>
+        <Column style={styles.texts}>
+          <Text variant="row" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="meta" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
+      {hasChevron && <ChevronRight size={20} color={colors.textMuted} />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      label={[title, subtitle, extraLabel].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      aria-selected={isSelected}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 48,
+    paddingVertical: 10,
+  },
+  body: { rowGap: spacing.xs },
+  // Below this basis, `trailing` wraps under the texts.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

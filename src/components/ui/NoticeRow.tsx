@@ -1,0 +1,43 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { IconComponent } from '../../constants/icon';
+import { radii, spacing, type Tone, tones } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  message: string;
+  icon: IconComponent;
+  tone: Tone;
+  onPress?: () => void;
+}
+
+/** A tinted line that needs the user's attention. */
+export function NoticeRow({ message, icon: Icon, tone, onPress }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  const content = (
+    <Row style={[styles.row, { backgroundColor: colors[background] }]}>
+      <Icon size={20} color={colors[foreground]} />
+      <Text variant="label" color={foreground} style={styles.message}>
+        {message}
+      </Text>
+      {onPress && <ChevronRight size={20} color={colors[foreground]} />}
+    </Row>
+  );
+  return onPress ? (
+    <Touchable label={message} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: spacing.md, borderRadius: radii.card },
+  message: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { useAccount } from '../../contexts/AccountContext';
+import { getProfile, type ProfileUpdate, updateProfile, type User } from '../../services/api/users';
+
+const PROFILE_KEY = ['profile'];
+
+/** Always has a value, because the session stores the profile that it was opened with. */
+export function useProfile(): User {
+  const { http, initialProfile } = useAccount();
+  return useQuery({
+    queryKey: PROFILE_KEY,
+    queryFn: () => getProfile(http),
+    initialData: initialProfile,
+    initialDataUpdatedAt: 0,
+    staleTime: 60_000,
+  }).data;
+}
+
+export function useIsOrganizer(): boolean {
+  return useProfile().role === 'organizer';
+}
+
+export function useUpdateProfile(): UseMutationResult<User, Error, ProfileUpdate> {
+  const { http, queryClient, persister } = useAccount();
+  return useMutation({
+    mutationFn: body => updateProfile(http, body),
+    async onSuccess(user) {
+      await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
+      queryClient.setQueryData(PROFILE_KEY, user);
+      await persister.flushChanges();
+    },
+  });
+}

@@ -1,0 +1,35 @@
+export const authStrings = {
+  auth: {
+    sloganStart: 'Change your city,',
+    sloganEnd: 'one door at a time.',
+    email: 'Email',
+    emailPlaceholder: 'you@example.org',
+    invalidEmail: 'Enter an email address, like you@example.org.',
+    sendCode: 'Send me a code',
+    noPassword: 'No password needed.',
+    checkEmail: 'Check your email',
+    codeSentTo: 'We sent a 6-digit code to ',
+    codeLifetime: '. It works for 10 minutes.',
+    code: '6-digit code',
+    incompleteCode: 'Enter all 6 digits.',
+    wrongCode_zero: "That code isn't right, and it was the last try. Sign-in is locked for now.",
+    wrongCode_one: "That code isn't right. 1 try left.",
+    wrongCode_other: "That code isn't right. {{count}} tries left.",
+    resendIn: 'Resend in {{time}}',
+    resend: 'Send a new code',
+    resent: 'We sent you a new code.',
+    changeEmail: 'Use another email',
+    setupTitle: 'What should we call you?',
+    setupMessage: 'Your team sees this name, and it appears beside your comments.',
+    displayName: 'Display name',
+    neighbourhood: 'Neighbourhood (optional)',
+  },
+} as const;
+
+export const authErrors = {
+  account_suspended: 'This account is suspended. Please contact the organizers.',
+  email_locked: 'Too many wrong codes. Sign-in is locked for {{duration}}.',
+  expired_code: 'That code has expired. Ask for a new one.',
+  last_organizer: 'The movement needs an organizer. Make someone else an organizer first.',
+  wrong_code: "That code isn't right. Ask for a new one.",
+} as const;

@@ -1,0 +1,3 @@
+export const planningStrings = {} as const;
+
+export const planningErrors = {} as const;

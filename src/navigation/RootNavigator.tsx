@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { AccountProvider } from '../contexts/AccountContext';
+import { useRuntime } from '../contexts/RuntimeContext';
+import { useTheme } from '../contexts/ThemeContext';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+export function RootNavigator(): ReactElement | null {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { status, account } = useStore(runtime.sessionStore);
+  const { scheme, colors } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
+    }),
+    [scheme, colors],
+  );
+
+  // The native launch background stays visible until the stored appearance is known.
+  if (status === 'restoring') {
+    return null;
+  }
+  if (status === 'failed') {
+    return (
+      <Screen>
+        <EmptyState
+          icon={CircleAlert}
+          title={t('failure.storageTitle')}
+          message={t('failure.storageMessage')}
+          action={{ label: t('common.retry'), onPress: () => runtime.restoreSession() }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <NavigationContainer key={account?.userId} theme={navigationTheme}>
+      {account ? (
+        <AccountProvider account={account}>
+          <SignedInNavigator />
+        </AccountProvider>
+      ) : (
+        <SignedOutNavigator />
+      )}
+    </NavigationContainer>
+  );
+}

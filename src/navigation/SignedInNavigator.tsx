@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { radii } from '../constants/theme';
+import { useTheme } from '../contexts/ThemeContext';
+import { useProfile } from '../hooks/profile/useProfile';
+import { ChoiceSheetScreen } from '../screens/ChoiceSheetScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { actionRoutes } from './routes/actionRoutes';
+import { campaignRoutes } from './routes/campaignRoutes';
+import { feedRoutes } from './routes/feedRoutes';
+import { organizerRoutes } from './routes/organizerRoutes';
+import { planningRoutes } from './routes/planningRoutes';
+import { profileRoutes } from './routes/profileRoutes';
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactElement {
+  const { colors } = useTheme();
+  const profile = useProfile();
+
+  if (!profile.displayName) {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      </Stack.Navigator>
+    );
+  }
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {feedRoutes}
+      {campaignRoutes}
+      {actionRoutes}
+      {profileRoutes}
+      {planningRoutes}
+      {profile.role === 'organizer' && organizerRoutes}
+      <Stack.Screen
+        name="ChoiceSheet"
+        component={ChoiceSheetScreen}
+        options={({ route }) => ({
+          presentation: 'formSheet',
+          sheetAllowedDetents: route.params.isLongList ? [0.9] : 'fitToContents',
+          sheetCornerRadius: radii.tabBar,
+          contentStyle: { backgroundColor: colors.surface },
+        })}
+      />
+    </Stack.Navigator>
+  );
+}

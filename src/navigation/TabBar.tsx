@@ -1,0 +1,89 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { radii, spacing } from '../constants/theme';
+import { createStyles, useTheme } from '../contexts/ThemeContext';
+
+/** In the order of the navigator's screens. */
+const TABS = [
+  { name: 'ForYou', Icon: Newspaper },
+  { name: 'Events', Icon: CalendarDays },
+  { name: 'DoorToDoor', Icon: DoorOpen },
+  { name: 'Actions', Icon: Megaphone },
+  { name: 'Profile', Icon: UserRound },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {TABS.map(({ name, Icon }, index) => {
+        const isSelected = state.index === index;
+        const isRaised = name === 'DoorToDoor';
+        const color = isSelected ? 'primary' : 'textMuted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={t(`tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, isRaised && styles.raisedTab]}
+          >
+            {isRaised ? (
+              <View style={styles.raisedCircle}>
+                <Icon size={24} color={isSelected ? colors.lime : colors.onBlue} />
+              </View>
+            ) : (
+              <Icon size={22} color={colors[color]} />
+            )}
+            <Text
+              variant={isSelected ? 'chip' : 'caption'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {t(`tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopLeftRadius: radii.tabBar,
+    borderTopRightRadius: radii.tabBar,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -2px 10px ${colors.shadow}`,
+  },
+  tab: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'flex-end', gap: 3 },
+  raisedTab: { flex: 1.3, gap: 0 },
+  raisedCircle: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 4,
+    borderColor: colors.surface,
+    backgroundColor: colors.blue,
+  },
+}));

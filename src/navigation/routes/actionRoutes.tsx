@@ -1,0 +1,3 @@
+export type ActionParams = {};
+
+export const actionRoutes = null;

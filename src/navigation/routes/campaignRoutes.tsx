@@ -1,0 +1,30 @@
+import { BuildingLogScreen } from '../../screens/BuildingLogScreen';
+import { CampaignDetailScreen } from '../../screens/CampaignDetailScreen';
+import { CampaignMapScreen } from '../../screens/CampaignMapScreen';
+import { JoinTeamScreen } from '../../screens/JoinTeamScreen';
+import { StreetScreen } from '../../screens/StreetScreen';
+import { TeamScreen } from '../../screens/TeamScreen';
+import { UncountedLogsScreen } from '../../screens/UncountedLogsScreen';
+import { Stack } from '../stack';
+
+export type CampaignParams = {
+  CampaignDetail: { campaignId: string };
+  CampaignMap: { campaignId: string };
+  Street: { campaignId: string; streetId: string };
+  JoinTeam: { campaignId: string };
+  Team: { teamId: string };
+  BuildingLog: { campaignId: string; teamId: string | null; buildingId: string };
+  UncountedLogs: undefined;
+};
+
+export const campaignRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="CampaignDetail" component={CampaignDetailScreen} />
+    <Stack.Screen name="CampaignMap" component={CampaignMapScreen} />
+    <Stack.Screen name="Street" component={StreetScreen} />
+    <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
+    <Stack.Screen name="Team" component={TeamScreen} />
+    <Stack.Screen name="BuildingLog" component={BuildingLogScreen} />
+    <Stack.Screen name="UncountedLogs" component={UncountedLogsScreen} />
+  </Stack.Group>
+);

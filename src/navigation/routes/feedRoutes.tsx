@@ -1,0 +1,3 @@
+export type FeedParams = {};
+
+export const feedRoutes = null;

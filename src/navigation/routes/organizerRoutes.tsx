@@ -1,0 +1,3 @@
+export type OrganizerParams = {};
+
+export const organizerRoutes = null;

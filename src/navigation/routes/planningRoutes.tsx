@@ -1,0 +1,3 @@
+export type PlanningParams = {};
+
+export const planningRoutes = null;

@@ -1,0 +1,74 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuildingMenuButton } from '../components/buildings/BuildingMenuButton';
+import { BuildingSummary } from '../components/buildings/BuildingSummary';
+import { BuildingHistory } from '../components/doorLogs/BuildingHistory';
+import { DoorLogForm } from '../components/doorLogs/DoorLogForm';
+import { Header } from '../components/ui/Header';
+import { NoticeRow } from '../components/ui/NoticeRow';
+import { GoneState, QueryView } from '../components/ui/QueryView';
+import { Screen } from '../components/ui/Screen';
+import { ScrollBody } from '../components/ui/ScrollBody';
+import { Skeleton } from '../components/ui/Skeleton';
+import { useCampaignBuildings, useTeamBuildings } from '../hooks/buildings/useBuildings';
+import { useCampaign } from '../hooks/campaigns/useCampaigns';
+import { useTeamAccess } from '../hooks/teams/useTeamAccess';
+import type { ScreenProps } from '../navigation/stack';
+
+export function BuildingLogScreen({ navigation, route }: ScreenProps<'BuildingLog'>): ReactElement {
+  const { campaignId, teamId, buildingId } = route.params;
+  const { t } = useTranslation();
+  const campaign = useCampaign(campaignId).data;
+  // The team's list is always cached. The campaign's is for a building that is not, or no longer, on it.
+  const teamQuery = useTeamBuildings(teamId ?? undefined);
+  const isOnTeamList = Boolean(teamQuery.data?.some(({ id }) => id === buildingId));
+  const campaignQuery = useCampaignBuildings(campaignId, !isOnTeamList);
+  const query = isOnTeamList ? teamQuery : campaignQuery;
+  const building = query.data?.find(({ id }) => id === buildingId);
+  const access = useTeamAccess(campaign, building?.teamId ?? null);
+  const isOpen = campaign?.status === 'open';
+
+  function renderBuilding(): ReactElement {
+    if (!building) {
+      return <GoneState />;
+    }
+    if (isOpen && access.canCanvass) {
+      return (
+        <DoorLogForm
+          key={buildingId}
+          building={building}
+          onNext={next => navigation.setParams({ buildingId: next.id })}
+        />
+      );
+    }
+    return (
+      <ScrollBody>
+        <BuildingSummary building={building} pendingCount={0} />
+        <NoticeRow
+          tone="neutral"
+          icon={Info}
+          message={isOpen ? t('buildings.otherTeam') : t('buildings.campaignNotOpen')}
+        />
+        <BuildingHistory buildingId={buildingId} />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header title={building?.address ?? t('buildings.title')}>
+          {building && access.canCanvass && (
+            <BuildingMenuButton building={building} canLead={access.canLead} />
+          )}
+        </Header>
+      }
+      offlineDetail={t('doorLogs.offlineDetail')}
+    >
+      <QueryView query={query} skeleton={<Skeleton blockHeights={[44, 100, 170]} />}>
+        {renderBuilding}
+      </QueryView>
+    </Screen>
+  );
+}

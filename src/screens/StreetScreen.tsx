@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { BuildingRow } from '../components/buildings/BuildingRow';
+import { RowGroupItem } from '../components/ui/Card';
+import { Header } from '../components/ui/Header';
+import { List } from '../components/ui/List';
+import { GoneState, QueryView } from '../components/ui/QueryView';
+import { Screen } from '../components/ui/Screen';
+import { Skeleton } from '../components/ui/Skeleton';
+import { useCampaignBuildings } from '../hooks/buildings/useBuildings';
+import { useStreets } from '../hooks/campaigns/useStreets';
+import { usePendingDoors } from '../hooks/doorLogs/useOutboxState';
+import type { ScreenProps } from '../navigation/stack';
+import { sortNaturally } from '../utils/text';
+
+/** The buildings of one street: the text alternative to the map's markers. */
+export function StreetScreen({ route }: ScreenProps<'Street'>): ReactElement {
+  const { campaignId, streetId } = route.params;
+  const street = useStreets(campaignId).data?.find(({ id }) => id === streetId);
+  const query = useCampaignBuildings(campaignId);
+  const pendingDoors = usePendingDoors();
+  const buildings = sortNaturally(
+    query.data?.filter(building => building.streetId === streetId) ?? [],
+    building => building.address,
+  );
+
+  return (
+    <Screen header={<Header title={street?.name} />} savedAt={query.dataUpdatedAt}>
+      <QueryView query={query} skeleton={<Skeleton rowCount={10} />}>
+        {() => (
+          <List
+            data={buildings}
+            keyExtractor={building => building.id}
+            renderItem={({ item, index }) => (
+              <RowGroupItem index={index} itemCount={buildings.length}>
+                <BuildingRow building={item} pendingCount={pendingDoors.get(item.id)} />
+              </RowGroupItem>
+            )}
+            ListEmptyComponent={<GoneState />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from 'axios';
+import { ApiError, OfflineError } from './errors';
+import type { Page } from './types';
+
+export type HttpClient = AxiosInstance;
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const MAX_PAGE_SIZE = 5000;
+
+interface HttpClientOptions {
+  apiUrl: string;
+  adapter: AxiosAdapter;
+  headers?: Record<string, string>;
+  onReachabilityChange: (isReachable: boolean) => void;
+  onUnauthenticated?: () => void;
+}
+
+/** A captive portal or a proxy answers with HTML, whatever the status. */
+function isServerAnswer({ status, headers }: AxiosResponse): boolean {
+  const isJson = String(headers['content-type']).includes('application/json');
+  return status < 500 && (status === 204 || isJson);
+}
+
+/** Creates a client whose requests reject with ApiError or OfflineError. */
+export function createHttpClient(options: HttpClientOptions): HttpClient {
+  const http = axios.create({
+    baseURL: options.apiUrl,
+    adapter: options.adapter,
+    headers: options.headers,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: () => true,
+  });
+
+  function throwOfflineError(cause: string): never {
+    options.onReachabilityChange(false);
+    throw new OfflineError(cause);
+  }
+
+  function checkResponse(response: AxiosResponse): AxiosResponse {
+    // A proxy's own size limit also answers 413, without a JSON body.
+    if (response.status === 413 && !isServerAnswer(response)) {
+      throw new ApiError(413, { code: 'content_too_large', detail: 'request body is too large' });
+    }
+    if (!isServerAnswer(response)) {
+      throwOfflineError(`unusable response: status=${response.status}`);
+    }
+    options.onReachabilityChange(true);
+    if (response.status === 401) {
+      options.onUnauthenticated?.();
+    }
+    if (response.status >= 400) {
+      throw new ApiError(response.status, response.data);
+    }
+    return response;
+  }
+
+  http.interceptors.response.use(checkResponse, error =>
+    axios.isCancel(error) ? Promise.reject(error) : throwOfflineError(String(error)),
+  );
+  return http;
+}
+
+export async function fetchAllPages<Item>(
+  http: HttpClient,
+  path: string,
+  params: Record<string, unknown> = {},
+): Promise<Item[]> {
+  let items: Item[] = [];
+  let cursor: string | null = null;
+  do {
+    const response: AxiosResponse<Page<Item>> = await http.get(path, {
+      params: { ...params, cursor, limit: MAX_PAGE_SIZE },
+    });
+    items = items.concat(response.data.items);
+    cursor = response.data.nextCursor;
+  } while (cursor);
+  return items;
+}

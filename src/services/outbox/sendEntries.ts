@@ -1,0 +1,40 @@
+import { ApiError } from '../api/errors';
+import type { Account } from '../runtime/Account';
+import type { DoorLogEntry, OutboxEntry } from './entries';
+import type { SendResult } from './Outbox';
+import { sendDoorLogs, sendUndo } from './sendDoorLogs';
+import { sendLike } from './sendLike';
+
+const MAX_BATCH_SIZE = 100;
+const RETRYABLE_STATUSES = [401, 408, 429];
+
+function takeLeadingLogs(entries: OutboxEntry[]): DoorLogEntry[] {
+  const batch: DoorLogEntry[] = [];
+  for (const entry of entries.slice(0, MAX_BATCH_SIZE)) {
+    if (entry.kind !== 'doorLog') {
+      break;
+    }
+    batch.push(entry);
+  }
+  return batch;
+}
+
+export async function sendEntries(account: Account, entries: OutboxEntry[]): Promise<SendResult> {
+  const [entry] = entries;
+  if (!entry || entry.kind === 'doorLog') {
+    const batch = takeLeadingLogs(entries);
+    return { settledCount: batch.length, rejections: await sendDoorLogs(account, batch) };
+  }
+  try {
+    await (entry.kind === 'undo' ? sendUndo(account, entry) : sendLike(account, entry));
+  } catch (error) {
+    if (!(error instanceof ApiError) || RETRYABLE_STATUSES.includes(error.status)) {
+      throw error;
+    }
+    // A refusal is final and must not block later entries. A deleted target needs no message.
+    if (error.status !== 404) {
+      account.runtime.overlays.showError(error);
+    }
+  }
+  return { settledCount: 1, rejections: [] };
+}

@@ -1,0 +1,61 @@
+import { createStore } from 'zustand';
+import type { IconComponent } from '../constants/icon';
+import type { Tone } from '../constants/theme';
+import { describeError } from '../i18n/describeError';
+
+export interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconComponent;
+  isSelected?: boolean;
+  isDestructive?: boolean;
+}
+
+export type ToastTone = Extract<Tone, 'success' | 'warning' | 'danger'>;
+
+interface OverlayState {
+  toast: { message: string; tone: ToastTone } | null;
+  confirmation: (ConfirmOptions & { resolve: (isConfirmed: boolean) => void }) | null;
+  sheet: {
+    title: string;
+    choices: Choice<unknown>[];
+    resolve: (choiceIndex: number | null) => void;
+  } | null;
+}
+
+/** The toast, dialog and sheet that are open. */
+export class Overlays {
+  readonly store = createStore<OverlayState>(() => ({
+    toast: null,
+    confirmation: null,
+    sheet: null,
+  }));
+
+  showToast(message: string, tone: ToastTone = 'success'): void {
+    this.store.setState({ toast: { message, tone } });
+  }
+
+  showError(error: unknown): void {
+    this.showToast(describeError(error), 'danger');
+  }
+
+  askConfirmation(options: ConfirmOptions): Promise<boolean> {
+    this.store.getState().confirmation?.resolve(false);
+    return new Promise(resolvePromise => {
+      const resolve = (isConfirmed: boolean): void => {
+        this.store.setState({ confirmation: null });
+        resolvePromise(isConfirmed);
+      };
+      this.store.setState({ confirmation: { ...options, resolve } });
+    });
+  }
+}
