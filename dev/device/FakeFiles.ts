@@ -1,0 +1,42 @@
+import type { Download, Files } from '../../src/device/DeviceServices';
+import { type DeviceStore, recordActivity } from './deviceState';
+
+export async function fetchDownload(
+  store: DeviceStore,
+  { url, headers }: Download,
+): Promise<Response> {
+  if (!store.getState().isOnline) {
+    throw new Error('network is off');
+  }
+  const response = await fetch(url, { headers });
+  if (!response.ok) {
+    throw new Error(`download failed: status=${response.status}`);
+  }
+  return response;
+}
+
+export class FakeFiles implements Files {
+  readonly cachedFiles = new Map<string, ArrayBuffer>();
+  readonly exportedTexts = new Map<string, string>();
+
+  constructor(private readonly store: DeviceStore) {}
+
+  async cacheFile(download: Download): Promise<string> {
+    if (!this.cachedFiles.has(download.fileName)) {
+      const response = await fetchDownload(this.store, download);
+      this.cachedFiles.set(download.fileName, await response.arrayBuffer());
+    }
+    return `file:///cache/${download.fileName}`;
+  }
+
+  async clearCache(): Promise<void> {
+    this.cachedFiles.clear();
+  }
+
+  async exportFile(download: Download): Promise<boolean> {
+    const response = await fetchDownload(this.store, download);
+    this.exportedTexts.set(download.fileName, await response.text());
+    recordActivity(this.store, `Saved ${download.fileName}`);
+    return true;
+  }
+}

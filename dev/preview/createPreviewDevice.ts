@@ -1,0 +1,49 @@
+import type { DeviceServices } from '../../src/device/DeviceServices';
+import {
+  createFakeDeviceServices,
+  type FakeDeviceServices,
+} from '../device/createFakeDeviceServices';
+import { FakeKeychain, FakeStorage } from '../device/FakeStorage';
+import { BrowserDatePicker, BrowserPdfView } from './browserComponents';
+import { BrowserFiles, chooseBrowserFile } from './browserFiles';
+import { LeafletMapView } from './LeafletMapView';
+
+export type PreviewDevice = DeviceServices & Omit<FakeDeviceServices, 'files'>;
+
+declare global {
+  interface Window {
+    /** For the panel and the browser tests. */
+    previewDevice: PreviewDevice;
+  }
+}
+
+function createLocalStorage(key: string): FakeStorage {
+  const values = new Map<string, string>(JSON.parse(localStorage.getItem(key) ?? '[]'));
+  return new FakeStorage(values, () => localStorage.setItem(key, JSON.stringify([...values])));
+}
+
+/** A fake phone whose data and network switch survive a reload, which acts as a restart. */
+export function createPreviewDevice(phoneName: string): PreviewDevice {
+  const networkKey = `${phoneName}/isOnline`;
+  const darkScheme = matchMedia('(prefers-color-scheme: dark)');
+  const device = createFakeDeviceServices({
+    isOnline: sessionStorage.getItem(networkKey) !== 'false',
+    scheme: darkScheme.matches ? 'dark' : 'light',
+  });
+  const { store } = device;
+  store.subscribe(state => sessionStorage.setItem(networkKey, String(state.isOnline)));
+  darkScheme.onchange = event => store.setState({ scheme: event.matches ? 'dark' : 'light' });
+  document.onvisibilitychange = () => store.setState({ isForeground: !document.hidden });
+  window.ononline = window.onoffline = () => store.setState({ isOnline: navigator.onLine });
+  device.pickers.chooseFile = chooseBrowserFile;
+
+  return {
+    ...device,
+    storage: createLocalStorage(`${phoneName}/storage`),
+    keychain: new FakeKeychain(createLocalStorage(`${phoneName}/keychain`)),
+    files: new BrowserFiles(store, `${phoneName}/files`),
+    MapView: LeafletMapView,
+    PdfView: BrowserPdfView,
+    DatePicker: BrowserDatePicker,
+  };
+}

@@ -1,0 +1,20 @@
+@font-face {
+  font-family: Outfit-Regular;
+  src: url('../../src/assets/fonts/Outfit-Regular.ttf');
+}
+@font-face {
+  font-family: Outfit-Medium;
+  src: url('../../src/assets/fonts/Outfit-Medium.ttf');
+}
+@font-face {
+  font-family: Outfit-SemiBold;
+  src: url('../../src/assets/fonts/Outfit-SemiBold.ttf');
+}
+@font-face {
+  font-family: Outfit-Bold;
+  src: url('../../src/assets/fonts/Outfit-Bold.ttf');
+}
+@font-face {
+  font-family: Outfit-ExtraBold;
+  src: url('../../src/assets/fonts/Outfit-ExtraBold.ttf');
+}
