@@ -1,0 +1,52 @@
+import { LiveProgress } from '../../../src/services/live/LiveProgress';
+import { campaignKeys } from '../../../src/services/query/campaignKeys';
+import { createQueryClient } from '../../../src/services/query/queryClient';
+
+let queryClient;
+let progress;
+
+function applyFrame(doorsKnocked, streets = []) {
+  progress.applyFrame({ type: 'total', campaignId: 'campaign', doorsKnocked, streets });
+}
+
+beforeEach(() => {
+  queryClient = createQueryClient(jest.fn());
+  progress = new LiveProgress(queryClient);
+});
+
+it('applies a frame that has no buildings field', () => {
+  queryClient.setQueryData(campaignKeys.detail('campaign'), { id: 'campaign', doorsKnocked: 0 });
+
+  applyFrame(5);
+
+  expect(queryClient.getQueryData(campaignKeys.detail('campaign')).doorsKnocked).toBe(5);
+});
+
+it('ignores a street with a lower version than the cached one', () => {
+  const streets = [{ id: 'street', doorsKnocked: 2, version: 9 }];
+  queryClient.setQueryData(campaignKeys.streets('campaign'), streets);
+
+  applyFrame(7, [{ id: 'street', doorsKnocked: 7, version: 8 }]);
+
+  expect(queryClient.getQueryData(campaignKeys.streets('campaign'))).toBe(streets);
+});
+
+it("corrects a slow response's street with a newer frame, even to a lower total", () => {
+  applyFrame(2, [{ id: 'street', doorsKnocked: 2, version: 9 }]);
+
+  expect(progress.applyLatest({ id: 'street', doorsKnocked: 7, version: 8 }).doorsKnocked).toBe(2);
+});
+
+it("corrects a slow response's campaign total with a frame that arrived during the request", () => {
+  const applyNewerTotal = progress.trackCampaignTotals();
+  applyFrame(12);
+
+  expect(applyNewerTotal({ id: 'campaign', doorsKnocked: 7 }).doorsKnocked).toBe(12);
+});
+
+it('prefers a response to a frame that arrived before the request', () => {
+  applyFrame(7);
+  const applyNewerTotal = progress.trackCampaignTotals();
+
+  expect(applyNewerTotal({ id: 'campaign', doorsKnocked: 12 }).doorsKnocked).toBe(12);
+});

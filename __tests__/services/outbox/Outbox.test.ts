@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { AppRuntime } from '../../../src/services/runtime/AppRuntime';
+import { getOutboxKey } from '../../../src/services/runtime/storageKeys';
+import { createBuilding, createCanvass, getCampaignTotal } from '../../support/campaigns';
+import { createDevice } from '../../support/phone';
+import { apiUrl } from '../../support/server';
+
+let canvass;
+let device;
+let runtime;
+
+function buildEntry(building, knocked) {
+  const log = {
+    id: randomUUID(),
+    buildingId: building.id,
+    knocked,
+    answered: 0,
+    notHome: 0,
+    refused: 0,
+    loggedAt: new Date().toISOString(),
+  };
+  return { kind: 'doorLog', log, campaignId: building.campaignId, address: building.address };
+}
+
+/** Starts the app's services on an outbox that was stored in the given format version. */
+async function restoreOutbox(entries, version = 1) {
+  const text = JSON.stringify({ version, entries, rejections: [] });
+  await device.storage.setItem(getOutboxKey(canvass.member.user.id), text);
+  await runtime.restoreSession();
+  return runtime.sessionStore.getState().account?.outbox;
+}
+
+beforeEach(async () => {
+  canvass = await createCanvass();
+  device = await createDevice(canvass.member);
+  runtime = new AppRuntime(device, apiUrl);
+});
+
+afterEach(() => runtime.sessionStore.getState().account?.stop());
+
+it('sends every kind of entry of format version 1, in order', async () => {
+  const undoneEntry = buildEntry(canvass.building, 8);
+  const outbox = await restoreOutbox([
+    undoneEntry,
+    { kind: 'undo', logId: undoneEntry.log.id, buildingId: canvass.building.id },
+    { kind: 'like', postId: randomUUID(), isLiked: true },
+    buildEntry(canvass.building, 5),
+  ]);
+
+  await outbox.flushEntries();
+
+  expect(await getCampaignTotal(canvass.member, canvass.campaign)).toBe(5);
+});
+
+it('refuses to open an outbox of an unknown format version', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+  await restoreOutbox([buildEntry(canvass.building, 1)], 99);
+
+  expect(runtime.sessionStore.getState().status).toBe('failed');
+});
+
+it('sends consecutive logs in batches of at most 100', async () => {
+  const building = await createBuilding(canvass.organizer, canvass.team, 150, { doorCount: 200 });
+  const batchSizes = [];
+  device.network.interceptRequest = (request, sendRequest) => {
+    if (request.url === '/door-logs') {
+      batchSizes.push(JSON.parse(request.data).logs.length);
+    }
+    return sendRequest();
+  };
+  const outbox = await restoreOutbox(Array.from({ length: 130 }, () => buildEntry(building, 1)));
+
+  await outbox.flushEntries();
+
+  expect(batchSizes).toEqual([100, 30]);
+});
+
+it('sends the entries that follow a rejected log', async () => {
+  const outbox = await restoreOutbox([
+    buildEntry(canvass.building, 11),
+    buildEntry(canvass.building, 2),
+  ]);
+
+  await outbox.flushEntries();
+
+  expect(await getCampaignTotal(canvass.member, canvass.campaign)).toBe(2);
+});
+
+it.each([429, 503])('keeps a log that was answered with %i', async status => {
+  device.network.interceptRequest = async () => ({
+    status,
+    headers: { 'content-type': 'application/json' },
+    data: { code: 'unavailable', detail: '' },
+  });
+  const outbox = await restoreOutbox([buildEntry(canvass.building, 1)]);
+
+  await expect(outbox.flushEntries()).rejects.toThrow(`status=${status}`);
+
+  expect(outbox.store.getState().entries).toHaveLength(1);
+});
