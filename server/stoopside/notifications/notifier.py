@@ -55,6 +55,10 @@ class Notifier:
         """Schedule `notice` for those of `user_ids` whose toggles allow its category."""
         self.background_tasks.add_task(self._deliver_notice, user_ids, notice)
 
+    def register_token(self, session_id: UUID, token: str) -> None:
+        """Runs after the response, so that a request never holds two pooled connections."""
+        self.background_tasks.add_task(self.gateway.register, session_id, token)
+
     def format_time(self, instant: datetime) -> str:
         """Format as "Saturday, January 16 at 10:00 AM" in the movement's time zone."""
         time = instant.astimezone(self.time_zone)
