@@ -1,0 +1,51 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stoopside.events.filters import EventFilter
+from stoopside.events.models import Event, Rsvp, RsvpStatus
+from stoopside.events.schemas import EventRead
+from stoopside.orm import get_row
+from stoopside.pagination import Page, PageRequest, fetch_page
+
+
+async def read_event(session: AsyncSession, user_id: UUID, event_id: UUID) -> EventRead:
+    row = await get_row(session, _select_events(user_id), Event, event_id)
+    return EventRead.model_validate(row)
+
+
+async def list_events(
+    session: AsyncSession, user_id: UUID, paging: PageRequest, event_filter: EventFilter
+) -> Page[EventRead]:
+    is_past = Event.ends_at <= event_filter.boundary
+    statement = _select_events(user_id).where(is_past if event_filter.past else ~is_past)
+    if event_filter.going:
+        statement = statement.where(_match_going(user_id))
+    if event_filter.featured:
+        statement = statement.where(Event.featured, ~Event.cancelled)
+    if event_filter.search:
+        statement = statement.where(Event.title.icontains(event_filter.search, autoescape=True))
+    return await fetch_page(
+        session,
+        statement,
+        paging,
+        order_by=[Event.starts_at, Event.id],
+        descending=event_filter.past,
+        build_item=EventRead.model_validate,
+    )
+
+
+def select_attendee_ids(event_id: UUID) -> Select[UUID]:
+    return select(Rsvp.user_id).filter_by(event_id=event_id, status=RsvpStatus.GOING)
+
+
+def _match_going(user_id: UUID) -> ColumnElement[bool]:
+    return exists().where(
+        Rsvp.event_id == Event.id, Rsvp.user_id == user_id, Rsvp.status == RsvpStatus.GOING
+    )
+
+
+def _select_events(user_id: UUID) -> Select[*tuple[Any, ...]]:
+    return select(*Event.__table__.columns, _match_going(user_id).label("is_going"))

@@ -1,0 +1,54 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import event, insert
+
+from stoopside.comments.models import Comment
+from stoopside.events.models import Event
+from stoopside.orm import get_current_time
+from stoopside.posts.models import Post
+from tests.support.feed import create_post
+
+
+def build_row(model, post):
+    if model is Post:
+        return {"title": "News", "body": "Text", "author_id": post["authorId"]}
+    if model is Comment:
+        return {"text": "Yes", "post_id": post["id"], "user_id": post["authorId"]}
+    now = get_current_time()
+    times = {"starts_at": now, "ends_at": now + timedelta(days=1)}
+    return {"title": "Rally", "description": "", "place_name": "Park", "lat": 0, "lng": 0} | times
+
+
+async def insert_rows(session_factory, model, row, row_count):
+    async with session_factory.begin() as session:
+        await session.execute(insert(model), [row | {"id": uuid4()} for _ in range(row_count)])
+
+
+async def count_queries(session_factory, account, path):
+    engine = session_factory.kw["bind"].sync_engine
+    statements = []
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    await account.list_items(path)
+    event.remove(engine, "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+@pytest.mark.parametrize(
+    ("model", "path"), [(Post, "/posts"), (Event, "/events"), (Comment, "/posts/{id}/comments")]
+)
+async def test_page_costs_the_same_queries_at_10_and_10000_rows(
+    organizer, session_factory, model, path
+):
+    post = await create_post(organizer)
+    await insert_rows(session_factory, model, build_row(model, post), 10)
+    small_count = await count_queries(session_factory, organizer, path.format_map(post))
+
+    await insert_rows(session_factory, model, build_row(model, post), 9990)
+
+    assert await count_queries(session_factory, organizer, path.format_map(post)) == small_count > 0
