@@ -1,3 +1,8 @@
-export type ActionParams = {};
+import { PetitionDetailScreen } from '../../screens/PetitionDetailScreen';
+import { Stack } from '../stack';
 
-export const actionRoutes = null;
+export type ActionParams = {
+  PetitionDetail: { petitionId: string };
+};
+
+export const actionRoutes = <Stack.Screen name="PetitionDetail" component={PetitionDetailScreen} />;

@@ -1,3 +1,8 @@
-export type ProfileParams = {};
+import { InboxScreen } from '../../screens/InboxScreen';
+import { Stack } from '../stack';
 
-export const profileRoutes = null;
+export type ProfileParams = {
+  Inbox: undefined;
+};
+
+export const profileRoutes = <Stack.Screen name="Inbox" component={InboxScreen} />;
