@@ -8,6 +8,7 @@ from starlette.types import Lifespan
 
 from stoopside.account.router import router as account_router
 from stoopside.announcements.router import router as announcements_router
+from stoopside.assignments.router import router as assignments_router
 from stoopside.auth.dependencies import authenticate_request
 from stoopside.auth.router import router as auth_router
 from stoopside.buildings.router import router as buildings_router
@@ -42,6 +43,7 @@ PUBLIC_ROUTERS = [auth_router, health_router, legal_router, live_router, sharing
 AUTHENTICATED_ROUTERS = [
     account_router,
     announcements_router,
+    assignments_router,
     buildings_router,
     campaigns_router,
     comments_router,

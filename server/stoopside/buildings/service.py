@@ -44,7 +44,7 @@ async def create_building(
         raise TooManyBuildingsError(
             f"campaign_id={campaign_id} has {MAX_BUILDINGS_PER_CAMPAIGN} buildings"
         )
-    await _check_team(session, campaign_id, body.team_id)
+    await check_team_in_campaign(session, campaign_id, body.team_id)
     street = await _resolve_street(session, campaign_id, body.street_id, body.street_name)
     building = Building(campaign_id=campaign_id, **body.model_dump(exclude={"street_name"}))
     await _set_street(session, building, street)
@@ -62,7 +62,7 @@ async def update_building(
         raise InvalidFieldsError(
             {"doorCount": f"{building.doors_knocked} doors are already knocked here."}
         )
-    await _check_team(session, building.campaign_id, body.team_id)
+    await check_team_in_campaign(session, building.campaign_id, body.team_id)
     street = await _resolve_street(
         session, building.campaign_id, body.street_id or building.street_id, body.street_name
     )
@@ -123,7 +123,9 @@ async def _lock_for_update(
     return building
 
 
-async def _check_team(session: AsyncSession, campaign_id: UUID, team_id: UUID | None) -> None:
+async def check_team_in_campaign(
+    session: AsyncSession, campaign_id: UUID, team_id: UUID | None
+) -> None:
     if team_id is None:
         return
     team = await session.get(Team, team_id)
