@@ -15,3 +15,6 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodMin
     ),
   );
 }
+
+export const titleSchema = createTextSchema(1, 120);
+export const longTextSchema = createTextSchema(1, 20_000);

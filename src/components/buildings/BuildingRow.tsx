@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Building } from '../../services/api/buildings';
-import { Chip, type ChipProps } from '../ui/Chip';
+import type { ChipProps } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
 import { StatusMark } from '../ui/StatusMark';
 import { accessIcons } from './accessIcons';
@@ -32,10 +32,8 @@ export const BuildingRow = memo(({ building, pendingCount }: Props): ReactElemen
       leading={<StatusMark status={status} />}
       title={building.address}
       subtitle={t('buildings.doors', { knocked: building.doorsKnocked, count: building.doorCount })}
-      extraLabel={[t(`buildings.status.${status}`), ...chips.map(chip => chip.label)].join(', ')}
-      trailing={chips.map(chip => (
-        <Chip key={chip.label} {...chip} />
-      ))}
+      extraLabel={t(`buildings.status.${status}`)}
+      chips={chips}
       onPress={() => navigation.navigate('BuildingLog', { campaignId, teamId, buildingId })}
     />
   );

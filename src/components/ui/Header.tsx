@@ -19,19 +19,25 @@ function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** The header of an inner screen. `children` are its actions. */
-export function Header({
-  title,
-  children,
-}: {
+interface HeaderProps {
   title?: string;
+  /** Replaces going back in the stack. */
+  onBack?: () => void;
+  /** The screen's actions. */
   children?: ReactNode;
-}): ReactElement {
+}
+
+/** The header of an inner screen. */
+export function Header({ title, onBack, children }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <HeaderBar>
-      <IconButton label={t('common.back')} icon={ChevronLeft} onPress={navigation.goBack} />
+      <IconButton
+        label={t('common.back')}
+        icon={ChevronLeft}
+        onPress={onBack ?? navigation.goBack}
+      />
       <Column fill>
         {title ? (
           <Text role="heading" variant="section" numberOfLines={2} maxFontSizeMultiplier={1.3}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from '../../constants/icon';
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { Chip, type ChipProps } from './Chip';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +14,8 @@ interface Props {
   subtitle?: string;
   /** What `leading` and `trailing` show, in words, for screen readers. */
   extraLabel?: string;
+  /** False entries are skipped. */
+  chips?: (ChipProps | false)[];
   icon?: IconComponent;
   leading?: ReactNode;
   /** A control is reachable here only in a row that has no `onPress`. */
@@ -27,6 +30,7 @@ export function ListRow({
   title,
   subtitle,
   extraLabel,
+  chips = [],
   icon: Icon,
   leading,
   trailing,
@@ -36,6 +40,7 @@ export function ListRow({
   isSelected,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const shownChips = chips.filter(chip => chip !== false);
   const content = (
     <>
       {Icon && <Icon size={22} color={isDestructive ? colors.danger : colors.primary} />}
@@ -51,6 +56,9 @@ export function ListRow({
             </Text>
           ) : null}
         </Column>
+        {shownChips.map(chip => (
+          <Chip key={chip.label} {...chip} />
+        ))}
         {trailing}
       </Row>
       {hasChevron && <ChevronRight size={20} color={colors.textMuted} />}
@@ -62,7 +70,9 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={[title, subtitle, extraLabel].filter(Boolean).join(', ')}
+      label={[title, subtitle, extraLabel, ...shownChips.map(chip => chip.label)]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onPress()}
       aria-selected={isSelected}
       style={styles.row}

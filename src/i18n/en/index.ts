@@ -4,6 +4,9 @@ import { campaignErrors, campaignStrings } from './campaigns';
 import { commonErrors, commonStrings } from './common';
 import { eventErrors, eventStrings } from './events';
 import { feedErrors, feedStrings } from './feed';
+import { formStrings } from './forms';
+import { leadStrings } from './lead';
+import { organizerStrings } from './organizer';
 import { planningErrors, planningStrings } from './planning';
 import { profileStrings } from './profile';
 
@@ -14,6 +17,9 @@ export const en = {
   ...commonStrings,
   ...eventStrings,
   ...feedStrings,
+  ...formStrings,
+  ...leadStrings,
+  ...organizerStrings,
   ...planningStrings,
   ...profileStrings,
   /** Keyed by the server's error code. */

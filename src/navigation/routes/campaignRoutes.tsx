@@ -1,10 +1,15 @@
+import { AnnounceScreen } from '../../screens/AnnounceScreen';
 import { BuildingLogScreen } from '../../screens/BuildingLogScreen';
 import { CampaignDetailScreen } from '../../screens/CampaignDetailScreen';
 import { CampaignMapScreen } from '../../screens/CampaignMapScreen';
+import { CorrectLogScreen } from '../../screens/CorrectLogScreen';
 import { JoinTeamScreen } from '../../screens/JoinTeamScreen';
 import { StreetScreen } from '../../screens/StreetScreen';
+import { TeamLogsScreen } from '../../screens/TeamLogsScreen';
 import { TeamScreen } from '../../screens/TeamScreen';
 import { UncountedLogsScreen } from '../../screens/UncountedLogsScreen';
+import type { Audience } from '../../services/api/announcements';
+import type { DoorLog } from '../../services/api/doorLogs';
 import { Stack } from '../stack';
 
 export type CampaignParams = {
@@ -15,6 +20,9 @@ export type CampaignParams = {
   Team: { teamId: string };
   BuildingLog: { campaignId: string; teamId: string | null; buildingId: string };
   UncountedLogs: undefined;
+  TeamLogs: { teamId: string };
+  CorrectLog: { log: DoorLog };
+  Announce: Audience;
 };
 
 export const campaignRoutes = (
@@ -26,5 +34,8 @@ export const campaignRoutes = (
     <Stack.Screen name="Team" component={TeamScreen} />
     <Stack.Screen name="BuildingLog" component={BuildingLogScreen} />
     <Stack.Screen name="UncountedLogs" component={UncountedLogsScreen} />
+    <Stack.Screen name="TeamLogs" component={TeamLogsScreen} />
+    <Stack.Screen name="CorrectLog" component={CorrectLogScreen} />
+    <Stack.Screen name="Announce" component={AnnounceScreen} />
   </Stack.Group>
 );

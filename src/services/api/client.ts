@@ -60,6 +60,14 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   return http;
 }
 
+export async function fetchPage<Item>(
+  http: HttpClient,
+  path: string,
+  params: Record<string, unknown>,
+): Promise<Page<Item>> {
+  return (await http.get(path, { params })).data;
+}
+
 export async function fetchAllPages<Item>(
   http: HttpClient,
   path: string,
@@ -68,11 +76,13 @@ export async function fetchAllPages<Item>(
   let items: Item[] = [];
   let cursor: string | null = null;
   do {
-    const response: AxiosResponse<Page<Item>> = await http.get(path, {
-      params: { ...params, cursor, limit: MAX_PAGE_SIZE },
+    const page: Page<Item> = await fetchPage(http, path, {
+      ...params,
+      cursor,
+      limit: MAX_PAGE_SIZE,
     });
-    items = items.concat(response.data.items);
-    cursor = response.data.nextCursor;
+    items = items.concat(page.items);
+    cursor = page.nextCursor;
   } while (cursor);
   return items;
 }

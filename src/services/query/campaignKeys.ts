@@ -27,7 +27,9 @@ export const buildingKeys = {
 export const doorLogKeys = {
   all: ['doorLogs'] as const,
   ofBuilding: (buildingId: string) => [...doorLogKeys.all, 'building', buildingId] as const,
-  ofTeam: (teamId: string) => [...doorLogKeys.all, 'team', teamId] as const,
+  ofTeam: (teamId: string, syncState: string) =>
+    [...doorLogKeys.all, 'team', teamId, syncState] as const,
+  rejectedInCampaign: (campaignId: string) => [...doorLogKeys.all, 'campaign', campaignId] as const,
   myRejected: () => [...doorLogKeys.all, 'myRejected'] as const,
 };
 

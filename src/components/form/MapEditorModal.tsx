@@ -1,0 +1,49 @@
+import Pointer from 'lucide-react-native/icons/pointer';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { MapFrame, type MapFrameProps } from '../map/MapFrame';
+import { Card } from '../ui/Card';
+import { Header } from '../ui/Header';
+import { MetaLine } from '../ui/MetaLine';
+import { Screen, StickyBar } from '../ui/Screen';
+
+interface Props extends Pick<
+  MapFrameProps,
+  'bounds' | 'focusBounds' | 'markers' | 'polygons' | 'onPress'
+> {
+  title: string;
+  hint: string;
+  onClose: () => void;
+  /** The controls below the map. */
+  children: ReactNode;
+}
+
+/** A full-screen map above the form that it edits a value of. */
+export function MapEditorModal({
+  title,
+  hint,
+  onClose,
+  children,
+  ...mapProps
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <Screen header={<Header title={title} onBack={onClose} />}>
+        <MapFrame label={t('place.mapLabel')} isInteractive style={styles.map} {...mapProps}>
+          <Card style={styles.hint}>
+            <MetaLine icon={Pointer} text={hint} color="text" />
+          </Card>
+        </MapFrame>
+        <StickyBar>{children}</StickyBar>
+      </Screen>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  hint: { margin: spacing.md, pointerEvents: 'none' },
+});

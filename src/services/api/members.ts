@@ -1,0 +1,10 @@
+import type { HttpClient } from './client';
+import type { Schemas } from './types';
+
+export async function updateMember(
+  http: HttpClient,
+  userId: string,
+  body: Schemas['MemberUpdate'],
+): Promise<void> {
+  await http.patch(`/users/${userId}`, body);
+}
