@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.clock import get_local_time
 from dev.seed.grid import locate_point
+from dev.seed.inbox import seed_inbox
 from dev.seed.people import People
 from stoopside.petitions.models import Petition, Signature
 from stoopside.street_actions.models import StreetAction
@@ -84,7 +85,7 @@ def build_street_actions() -> list[StreetAction]:
 
 
 async def seed_actions(session: AsyncSession, people: People) -> None:
-    """Seed petitions and street actions. The demo volunteer has signed the first petition."""
+    """Seed petitions, street actions and inboxes. The demo volunteer signs the first petition."""
     generator = random.Random(1)
     petitions = build_petitions()
     session.add_all([*petitions, *build_street_actions()])
@@ -101,3 +102,4 @@ async def seed_actions(session: AsyncSession, people: People) -> None:
             )
             for signer in signers
         )
+    await seed_inbox(session, people)
