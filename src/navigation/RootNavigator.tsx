@@ -8,6 +8,7 @@ import { Screen } from '../components/ui/Screen';
 import { AccountProvider } from '../contexts/AccountContext';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { usePendingLink } from './deepLinks';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -15,6 +16,7 @@ export function RootNavigator(): ReactElement | null {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { status, account } = useStore(runtime.sessionStore);
+  const pendingLink = usePendingLink();
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -45,7 +47,7 @@ export function RootNavigator(): ReactElement | null {
     <NavigationContainer key={account?.userId} theme={navigationTheme}>
       {account ? (
         <AccountProvider account={account}>
-          <SignedInNavigator />
+          <SignedInNavigator pendingLink={pendingLink} />
         </AccountProvider>
       ) : (
         <SignedOutNavigator />

@@ -4,6 +4,7 @@ import { useTheme } from '../contexts/ThemeContext';
 import { useProfile } from '../hooks/profile/useProfile';
 import { ChoiceSheetScreen } from '../screens/ChoiceSheetScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { type PendingLink, useOpenLink } from './deepLinks';
 import { actionRoutes } from './routes/actionRoutes';
 import { campaignRoutes } from './routes/campaignRoutes';
 import { feedRoutes } from './routes/feedRoutes';
@@ -13,9 +14,14 @@ import { profileRoutes } from './routes/profileRoutes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
-export function SignedInNavigator(): ReactElement {
+export function SignedInNavigator({
+  pendingLink,
+}: {
+  pendingLink: PendingLink | null;
+}): ReactElement {
   const { colors } = useTheme();
   const profile = useProfile();
+  useOpenLink(profile.displayName ? pendingLink : null);
 
   if (!profile.displayName) {
     return (

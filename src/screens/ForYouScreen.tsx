@@ -1,16 +1,34 @@
-import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/ui/EmptyState';
+import { Feed } from '../components/feed/Feed';
+import { InboxButton } from '../components/notifications/InboxButton';
 import { TabHeader } from '../components/ui/Header';
 import { Logo } from '../components/ui/Logo';
+import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
+import { Skeleton } from '../components/ui/Skeleton';
+import { useFeaturedEvents } from '../hooks/events/useEvents';
+import { usePosts } from '../hooks/feed/usePosts';
+import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 
 export function ForYouScreen(): ReactElement {
-  const { t } = useTranslation();
+  const query = usePosts();
+  const featuredQuery = useFeaturedEvents();
+  useRefetchOnFocus(featuredQuery);
   return (
-    <Screen header={<TabHeader title={<Logo />} />}>
-      <EmptyState icon={Newspaper} title={t('feed.emptyTitle')} message={t('feed.emptyMessage')} />
+    <Screen
+      header={
+        <TabHeader title={<Logo />}>
+          <InboxButton />
+        </TabHeader>
+      }
+      savedAt={query.dataUpdatedAt}
+    >
+      <QueryView
+        query={query}
+        skeleton={<Skeleton blockHeights={[24, 160, 24, 160]} rowCount={3} />}
+      >
+        {posts => <Feed query={query} posts={posts} featuredEvents={featuredQuery.data ?? []} />}
+      </QueryView>
     </Screen>
   );
 }

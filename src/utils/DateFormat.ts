@@ -26,9 +26,25 @@ export class DateFormat {
     return names[countDaysFromToday(date) + 1] ?? dayjs(date).format('dddd');
   }
 
+  /** "Sat, Jan 16" */
+  formatShortDate(date: ConfigType): string {
+    return `${dayjs(date).format('ddd')}, ${this.formatDay(date)}`;
+  }
+
+  /** "Saturday, January 16", with the year when it is not the current one. */
+  formatLongDate(date: ConfigType): string {
+    return dayjs(date).format(dayjs().isSame(date, 'year') ? 'dddd, MMMM D' : 'dddd, MMMM D, YYYY');
+  }
+
+  /** "1:00 PM" when `end` is on the day of `start`, otherwise "Sun, Jan 17, 1:00 AM". */
+  formatEnd(start: ConfigType, end: ConfigType): string {
+    const endDay = dayjs(start).isSame(end, 'day') ? '' : `${this.formatShortDate(end)}, `;
+    return endDay + this.formatTime(end);
+  }
+
   /** "Sat, Jan 16 · 10:00 AM" */
   formatDateTime(date: ConfigType): string {
-    return `${dayjs(date).format('ddd')}, ${this.formatDay(date)} · ${this.formatTime(date)}`;
+    return `${this.formatShortDate(date)} · ${this.formatTime(date)}`;
   }
 
   /** "Saturday, 10:00 AM" from yesterday to six days ahead, otherwise "Jan 30, 10:00 AM". */

@@ -53,3 +53,11 @@ export function sumPendingDoors(entries: OutboxEntry[]): Map<string, number> {
   }
   return sums;
 }
+
+/** Returns the last unsent choice for a post, or undefined when there is none. */
+export function getPendingLike(entries: OutboxEntry[], postId: string): boolean | undefined {
+  return entries
+    .filter(entry => entry.kind === 'like')
+    .filter(entry => entry.postId === postId)
+    .pop()?.isLiked;
+}

@@ -1,6 +1,6 @@
 import { ApiError } from '../api/errors';
 import type { Account } from '../runtime/Account';
-import type { DoorLogEntry, OutboxEntry } from './entries';
+import { type DoorLogEntry, getPendingLike, type OutboxEntry } from './entries';
 import type { SendResult } from './Outbox';
 import { sendDoorLogs, sendUndo } from './sendDoorLogs';
 import { sendLike } from './sendLike';
@@ -24,6 +24,10 @@ export async function sendEntries(account: Account, entries: OutboxEntry[]): Pro
   if (!entry || entry.kind === 'doorLog') {
     const batch = takeLeadingLogs(entries);
     return { settledCount: batch.length, rejections: await sendDoorLogs(account, batch) };
+  }
+  if (entry.kind === 'like' && getPendingLike(entries.slice(1), entry.postId) !== undefined) {
+    // A later tap on the same post supersedes this one.
+    return { settledCount: 1, rejections: [] };
   }
   try {
     await (entry.kind === 'undo' ? sendUndo(account, entry) : sendLike(account, entry));

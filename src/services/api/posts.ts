@@ -1,0 +1,23 @@
+import type { HttpClient } from './client';
+import type { Page, Schemas } from './types';
+
+export type Post = Schemas['PostRead'];
+
+const PAGE_SIZE = 20;
+
+export async function listPosts(
+  http: HttpClient,
+  cursor: string | null,
+  search?: string,
+): Promise<Page<Post>> {
+  return (await http.get('/posts', { params: { cursor, search, limit: PAGE_SIZE } })).data;
+}
+
+export async function getPost(http: HttpClient, postId: string): Promise<Post> {
+  return (await http.get(`/posts/${postId}`)).data;
+}
+
+export async function setLike(http: HttpClient, postId: string, isLiked: boolean): Promise<Post> {
+  const method = isLiked ? 'PUT' : 'DELETE';
+  return (await http.request({ method, url: `/posts/${postId}/like` })).data;
+}
