@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { createPetition } from '../support/actions';
 import { launchApp, restartApp } from '../support/phone';
-import { createAccount, createOrganizer } from '../support/server';
+import { apiUrl, createAccount, createOrganizer } from '../support/server';
 
 const PAST_INSTANT = '2020-01-01T00:00:00Z';
 
@@ -106,4 +106,14 @@ it('explains that a petition closed while the dialog was open', async () => {
 
   expect(await phone.findByRole('alert', { name: 'This petition has closed.' })).toBeOnTheScreen();
   expect(await phone.findByText('Final count')).toBeOnTheScreen();
+});
+
+it('shares the title and a link', async () => {
+  const { phone, path } = await launchAtPetition();
+
+  await phone.pressButton(/^Share/);
+
+  expect(phone.device.sharing.sharedMessages[0].message).toBe(
+    `Keep the heat on\n${apiUrl}/share${path}`,
+  );
 });

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { NotificationHandlers } from '../components/notifications/NotificationHandlers';
 import { OfflineTeamData } from '../components/teams/OfflineTeamData';
 import { ActionsScreen } from '../screens/ActionsScreen';
 import { DoorToDoorScreen } from '../screens/DoorToDoorScreen';
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
   return (
     <>
       <OfflineTeamData />
+      <NotificationHandlers />
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         <Tab.Screen name="ForYou" component={ForYouScreen} />
         <Tab.Screen name="Events" component={EventsScreen} />

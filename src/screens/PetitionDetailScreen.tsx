@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PetitionDetail } from '../components/actions/PetitionDetail';
+import { ShareButtons } from '../components/sharing/ShareButtons';
 import { Header } from '../components/ui/Header';
 import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
@@ -11,8 +12,13 @@ import type { ScreenProps } from '../navigation/stack';
 export function PetitionDetailScreen({ route }: ScreenProps<'PetitionDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = usePetition(route.params.petitionId);
+  const header = (
+    <Header title={t('petitions.detailTitle')}>
+      {query.data && <ShareButtons kind="petitions" id={query.data.id} title={query.data.title} />}
+    </Header>
+  );
   return (
-    <Screen header={<Header title={t('petitions.detailTitle')} />} savedAt={query.dataUpdatedAt}>
+    <Screen header={header} savedAt={query.dataUpdatedAt}>
       <QueryView query={query} skeleton={<Skeleton blockHeights={[24, 68, 110, 220]} />}>
         {petition => <PetitionDetail key={petition.id} petition={petition} />}
       </QueryView>

@@ -1,35 +1,44 @@
-import LogOut from 'lucide-react-native/icons/log-out';
+import { useNavigation } from '@react-navigation/native';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../components/ui/Avatar';
-import { RowGroup } from '../components/ui/Card';
+import { AccountActions } from '../components/profile/AccountActions';
+import { AppearancePicker } from '../components/profile/AppearancePicker';
+import { ProfileHeader } from '../components/profile/ProfileHeader';
+import { ProfileLinks } from '../components/profile/ProfileLinks';
+import { ProfileStats } from '../components/profile/ProfileStats';
 import { TabHeader } from '../components/ui/Header';
-import { ListRow } from '../components/ui/ListRow';
+import { NoticeRow } from '../components/ui/NoticeRow';
 import { Screen } from '../components/ui/Screen';
 import { ScrollBody } from '../components/ui/ScrollBody';
-import { useProfile } from '../hooks/profile/useProfile';
-import { useSignOut } from '../hooks/profile/useSignOut';
+import { useIsOrganizer, useProfileQuery } from '../hooks/profile/useProfile';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, displayName, email } = useProfile();
-  const signOut = useSignOut();
+  const navigation = useNavigation();
+  const refreshControl = usePullToRefresh();
+  const isOrganizer = useIsOrganizer();
+  const query = useProfileQuery();
+  useRefetchOnFocus(query);
+
   return (
-    <Screen header={<TabHeader title={t('tabs.Profile')} />}>
-      <ScrollBody>
-        <ListRow
-          leading={<Avatar id={id} name={displayName} size={64} />}
-          title={displayName}
-          subtitle={email}
-        />
-        <RowGroup>
-          <ListRow
-            icon={LogOut}
-            title={t('profile.signOut')}
-            hasChevron={false}
-            onPress={signOut}
+    <Screen header={<TabHeader title={t('tabs.Profile')} />} savedAt={query.dataUpdatedAt}>
+      <ScrollBody refreshControl={refreshControl}>
+        <ProfileHeader />
+        <ProfileStats />
+        {isOrganizer && (
+          <NoticeRow
+            message={t('profile.organizerTools')}
+            icon={Wrench}
+            tone="primary"
+            onPress={() => navigation.navigate('OrganizerTools')}
           />
-        </RowGroup>
+        )}
+        <ProfileLinks />
+        <AppearancePicker />
+        <AccountActions />
       </ScrollBody>
     </Screen>
   );

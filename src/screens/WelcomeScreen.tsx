@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import * as z from 'zod/mini';
+import { LegalConsent } from '../components/auth/LegalConsent';
 import { WelcomeArt } from '../components/auth/WelcomeArt';
 import { FormTextField } from '../components/form/FormTextField';
 import { Button } from '../components/ui/Button';
@@ -85,9 +86,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             isLoading={formState.isSubmitting}
             onPress={submitForm}
           />
-          <Text variant="meta" color="textMuted" align="center">
-            {t('auth.noPassword')}
-          </Text>
+          <LegalConsent />
         </Column>
       </ScrollView>
     </Screen>
@@ -96,5 +95,5 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  form: { padding: spacing.xl },
+  form: { padding: spacing.xl, paddingBottom: 0 },
 });

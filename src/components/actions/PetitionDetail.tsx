@@ -14,6 +14,7 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Confetti } from '../ui/Confetti';
 import { Row } from '../ui/Layout';
+import { LinkedText } from '../ui/LinkedText';
 import { MetaLine } from '../ui/MetaLine';
 import { StickyBar } from '../ui/Screen';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -77,7 +78,7 @@ export function PetitionDetail({ petition }: { petition: Petition }): ReactEleme
           <PetitionProgress petition={petition} countVariant="headline" />
           <GoalStatus petition={petition} />
         </Card>
-        <Text selectable>{petition.body}</Text>
+        <LinkedText text={petition.body} />
       </ScrollBody>
       <StickyBar>
         <Button {...getButtonProps()} onPress={confirmSignature} />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
@@ -17,19 +17,28 @@ const profileSchema = z.object({
 
 interface Props {
   submitLabel: string;
+  onDirtyChange?: (isDirty: boolean) => void;
   onSaved?: () => void;
   /** Shown above the fields. */
   children?: ReactNode;
 }
 
-export function ProfileForm({ submitLabel, onSaved, children }: Props): ReactElement {
+export function ProfileForm({
+  submitLabel,
+  onDirtyChange,
+  onSaved,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: profile.displayName, neighbourhood: profile.neighbourhood ?? '' },
   });
+  useEffect(() => {
+    onDirtyChange?.(formState.isDirty);
+  }, [onDirtyChange, formState.isDirty]);
   const submitForm = handleSubmit(({ displayName, neighbourhood }) =>
     updateProfile.mutate(
       { displayName, neighbourhood: neighbourhood || null },

@@ -1,11 +1,16 @@
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import {
+  type DefinedUseQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+} from '@tanstack/react-query';
 import { useAccount } from '../../contexts/AccountContext';
 import { getProfile, type ProfileUpdate, updateProfile, type User } from '../../services/api/users';
 
 const PROFILE_KEY = ['profile'];
 
 /** Always has a value, because the session stores the profile that it was opened with. */
-export function useProfile(): User {
+export function useProfileQuery(): DefinedUseQueryResult<User> {
   const { http, initialProfile } = useAccount();
   return useQuery({
     queryKey: PROFILE_KEY,
@@ -13,7 +18,11 @@ export function useProfile(): User {
     initialData: initialProfile,
     initialDataUpdatedAt: 0,
     staleTime: 60_000,
-  }).data;
+  });
+}
+
+export function useProfile(): User {
+  return useProfileQuery().data;
 }
 
 export function useIsOrganizer(): boolean {
@@ -23,6 +32,8 @@ export function useIsOrganizer(): boolean {
 export function useUpdateProfile(): UseMutationResult<User, Error, ProfileUpdate> {
   const { http, queryClient, persister } = useAccount();
   return useMutation({
+    // Each response replaces the whole profile, so updates run one at a time.
+    scope: { id: 'profile' },
     mutationFn: body => updateProfile(http, body),
     async onSuccess(user) {
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });

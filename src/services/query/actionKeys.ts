@@ -1,8 +1,9 @@
 export const petitionKeys = {
-  list: ['petitions', 'list'] as const,
-  detail: (petitionId: string) => ['petitions', petitionId] as const,
+  lists: ['petitions', 'list'],
+  list: () => ['petitions', 'list', 'all'],
+  detail: (petitionId: string) => ['petitions', 'detail', petitionId],
 };
 
 export const streetActionKeys = {
-  upcoming: ['streetActions', 'upcoming'] as const,
+  upcoming: ['streetActions', 'upcoming'],
 };

@@ -6,9 +6,12 @@ import { OfflineError } from '../api/errors';
 import { getProfile, type User } from '../api/users';
 import { LiveClient, type ServerFrame } from '../live/LiveClient';
 import { LiveProgress } from '../live/LiveProgress';
+import { LocalNotifier } from '../notifications/LocalNotifier';
+import { registerInstallation } from '../notifications/registerInstallation';
 import { Outbox } from '../outbox/Outbox';
 import { sendEntries } from '../outbox/sendEntries';
 import { invalidateCampaign } from '../query/campaignKeys';
+import { invalidateSubject } from '../query/notificationKeys';
 import { createQueryClient } from '../query/queryClient';
 import { QueryPersister } from '../query/QueryPersister';
 import type { AppRuntime } from './AppRuntime';
@@ -23,6 +26,7 @@ export class Account {
   readonly progress: LiveProgress;
   readonly live: LiveClient;
   readonly outbox: Outbox;
+  readonly notifier: LocalNotifier;
   private readonly headers: Record<string, string>;
   private readonly probeTimer = new BackoffTimer();
   private subscriptions: Unsubscribe[] = [];
@@ -32,7 +36,7 @@ export class Account {
     readonly initialProfile: User,
     token: string,
   ) {
-    const { storage, network } = runtime.device;
+    const { storage, network, notifications } = runtime.device;
     const onUnauthenticated = (): void => runtime.expireSession(this);
     this.userId = initialProfile.id;
     this.headers = { Authorization: `Bearer ${token}` };
@@ -47,6 +51,7 @@ export class Account {
     this.outbox = new Outbox(storage, getOutboxKey(this.userId), entries =>
       sendEntries(this, entries),
     );
+    this.notifier = new LocalNotifier(notifications);
     this.live = new LiveClient({
       token,
       openSocket: () => network.openSocket(`${runtime.apiUrl.replace(/^http/, 'ws')}/live`),
@@ -79,6 +84,8 @@ export class Account {
       }),
     ];
     this.live.connect();
+    // Delivery does not depend on the registration, and the next launch repeats it.
+    registerInstallation(this).catch(() => {});
   }
 
   stop(): void {
@@ -99,6 +106,9 @@ export class Account {
       this.progress.applyFrame(frame);
     } else if (frame.type === 'invalidate') {
       invalidateCampaign(this.queryClient, frame.campaignId);
+    } else if (frame.type === 'notification') {
+      this.notifier.showMessage(frame.notification);
+      invalidateSubject(this.queryClient, frame.notification.subjectKind);
     }
   }
 

@@ -6,9 +6,9 @@ import { createSessionStore } from '../../store/sessionStore';
 import { createSettingsStore, type SettingsStore } from '../../store/settingsStore';
 import { revokeSession, type SignInResult } from '../api/auth';
 import { createHttpClient, type HttpClient } from '../api/client';
-import type { User } from '../api/users';
+import { deleteAccount, type User } from '../api/users';
 import { Account } from './Account';
-import { ACCOUNT_KEY_PREFIX, SESSION_USER_KEY } from './storageKeys';
+import { ACCOUNT_KEY_PREFIX, getOutboxKey, SESSION_USER_KEY } from './storageKeys';
 
 /** The stores and the session of one running app. */
 export class AppRuntime {
@@ -86,6 +86,15 @@ export class AppRuntime {
     await this.closeAccount();
   }
 
+  /** Sends the outbox first, so that the doors of unsent logs stay in the totals. */
+  async deleteAccount(account: Account): Promise<void> {
+    await account.outbox.flushEntries();
+    await deleteAccount(account.http);
+    await this.closeAccount();
+    await this.device.storage.removeMany([getOutboxKey(account.userId)]);
+    this.overlays.showToast(t('profile.deleted'));
+  }
+
   expireSession(account: Account): void {
     if (this.sessionStore.getState().account === account) {
       this.overlays.showToast(t('errors.unauthenticated'), 'warning');
@@ -95,7 +104,9 @@ export class AppRuntime {
 
   /** Forgets the user on this phone. Only the outbox stays, for their next sign-in. */
   async closeAccount(): Promise<void> {
-    this.sessionStore.getState().account?.stop();
+    const { account } = this.sessionStore.getState();
+    account?.stop();
+    account?.notifier.close();
     this.sessionStore.setState({ status: 'ready', account: null });
     await this.deleteSessionData();
   }

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../hooks/profile/useProfile';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Layout';
+import { MetaLine } from '../ui/MetaLine';
+import { Text } from '../ui/Text';
+
+export function ProfileHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, displayName, email, neighbourhood } = useProfile();
+  return (
+    <Row wrap gap="md">
+      <Avatar id={id} name={displayName} size={64} />
+      <Column style={styles.details}>
+        <Text variant="section">{displayName}</Text>
+        <Text variant="meta" color="textMuted">
+          {email}
+        </Text>
+        {neighbourhood ? <MetaLine icon={MapPin} text={neighbourhood} /> : null}
+      </Column>
+      <Button
+        label={t('profile.edit')}
+        accessibilityLabel={t('profile.editTitle')}
+        variant="outlined"
+        size="compact"
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});
