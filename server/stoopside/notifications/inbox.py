@@ -1,26 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.errors import NotFoundError
-from stoopside.notifications.models import InboxEntry, Notification
+from stoopside.notifications.models import InboxEntry, Notification, SubjectKind
 from stoopside.notifications.schemas import NotificationRead
 from stoopside.orm import count_rows
 from stoopside.pagination import Page, PageRequest, fetch_page
+from stoopside.posts.models import Post
 
 
 async def list_notifications(
     session: AsyncSession, user_id: UUID, paging: PageRequest
 ) -> Page[NotificationRead]:
-    statement = (
-        select(*Notification.__table__.columns, InboxEntry.is_read)
-        .join_from(InboxEntry, Notification)
-        .where(InboxEntry.user_id == user_id)
-    )
     return await fetch_page(
         session,
-        statement,
+        select(*Notification.__table__.columns, InboxEntry.is_read).where(_match_inbox(user_id)),
         paging,
         order_by=[Notification.created_at, Notification.id],
         descending=True,
@@ -29,7 +25,7 @@ async def list_notifications(
 
 
 async def count_unread_entries(session: AsyncSession, user_id: UUID) -> int:
-    return await count_rows(session, InboxEntry.user_id == user_id, ~InboxEntry.is_read)
+    return await count_rows(session, _match_inbox(user_id), ~InboxEntry.is_read)
 
 
 async def mark_entry_read(session: AsyncSession, user_id: UUID, notification_id: UUID) -> None:
@@ -46,4 +42,14 @@ async def mark_entry_read(session: AsyncSession, user_id: UUID, notification_id:
 async def mark_all_entries_read(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(
         update(InboxEntry).filter_by(user_id=user_id, is_read=False).values(is_read=True)
+    )
+
+
+def _match_inbox(user_id: UUID) -> ColumnElement[bool]:
+    """The notification of a post quotes it, so deleting the post hides the notification too."""
+    post_exists = exists().where(Post.id == Notification.subject_id)
+    return and_(
+        InboxEntry.user_id == user_id,
+        InboxEntry.notification_id == Notification.id,
+        or_(Notification.subject_kind != SubjectKind.POST, post_exists),
     )

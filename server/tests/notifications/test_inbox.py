@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from stoopside.auth.models import UserSession
+from tests.support.feed import create_post
 from tests.support.notifications import send_notification
 
 
@@ -49,3 +50,13 @@ async def test_push_token_is_stored_with_the_session(volunteer, session_factory)
 
     async with session_factory() as session:
         assert await session.scalar(select(UserSession.push_token)) == "installation-1"
+
+
+async def test_deleting_a_post_hides_its_notification(organizer, volunteer):
+    kept_post, deleted_post = await create_post(organizer), await create_post(organizer)
+
+    await organizer.delete(f"/posts/{deleted_post['id']}")
+
+    items = await volunteer.list_items("/notifications")
+    assert [item["subjectId"] for item in items] == [kept_post["id"]]
+    assert await get_unread_count(volunteer) == 1
