@@ -6,6 +6,7 @@ from dev.databases import open_transaction
 from dev.seed.actions import seed_actions
 from dev.seed.campaigns import seed_campaigns
 from dev.seed.feed import seed_feed
+from dev.seed.materials import seed_materials
 from dev.seed.people import seed_people
 from stoopside.settings import Settings
 from stoopside.users.models import User
@@ -17,5 +18,6 @@ async def seed_empty_database(settings: Settings) -> None:
             return
         people = await seed_people(session)
         await seed_campaigns(session, people)
+        await seed_materials(session, settings)
         await seed_feed(session, settings, people)
         await seed_actions(session, people)

@@ -8,6 +8,7 @@ from stoopside.campaigns.dependencies import VisibleCampaign
 from stoopside.campaigns.models import CampaignStatus
 from stoopside.campaigns.schemas import CampaignCreate, CampaignRead, CampaignUpdate
 from stoopside.database import DatabaseSession
+from stoopside.files.purge import PURGES_FILES
 from stoopside.live.updates import LiveUpdates
 from stoopside.pagination import Page, Paging
 from stoopside.schemas import SearchText
@@ -54,7 +55,7 @@ async def update_campaign(
     return await queries.read_campaign(session, user, campaign_id)
 
 
-@router.delete("/{campaign_id}", status_code=204, dependencies=ORGANIZER_ONLY)
+@router.delete("/{campaign_id}", status_code=204, dependencies=ORGANIZER_ONLY + PURGES_FILES)
 async def delete_campaign(campaign_id: UUID, session: DatabaseSession, live: LiveUpdates) -> None:
     await service.delete_campaign(session, campaign_id)
     live.invalidate_campaign(campaign_id)

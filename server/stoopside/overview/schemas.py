@@ -16,4 +16,9 @@ class CampaignAttention(ApiModel):
 class Overview(ApiModel):
     open_campaigns: list[CampaignAttention]
     draft_campaign_count: int
+    reported_comment_count: int
+    post_count: int
+    upcoming_event_count: int
+    open_petition_count: int
+    upcoming_street_action_count: int
     member_count: int

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Flag from 'lucide-react-native/icons/flag';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -48,7 +49,14 @@ export function AttentionList({ overview }: { overview: Overview }): ReactElemen
       },
     ],
   );
-  const items = campaignItems.filter(item => item.count > 0);
+  const reportsItem: AttentionItem = {
+    kind: 'reports',
+    count: overview.reportedCommentCount,
+    icon: Flag,
+    subtitle: t('organizer.reportsHint'),
+    onPress: () => navigation.navigate('Moderation'),
+  };
+  const items = [reportsItem, ...campaignItems].filter(item => item.count > 0);
 
   if (items.length === 0) {
     return <NoticeRow tone="success" icon={CircleCheck} message={t('organizer.allClear')} />;

@@ -21,6 +21,26 @@ export function ManageGrid({ overview }: { overview: Overview }): ReactElement {
   const tiles = [
     { kind: 'campaign', screen: 'CampaignList', summary: `${openCount}, ${draftCount}` },
     {
+      kind: 'post',
+      screen: 'PostList',
+      summary: t('organizer.publishedCount', { count: overview.postCount }),
+    },
+    {
+      kind: 'event',
+      screen: 'EventList',
+      summary: t('organizer.upcomingCount', { count: overview.upcomingEventCount }),
+    },
+    {
+      kind: 'petition',
+      screen: 'PetitionList',
+      summary: t('organizer.openCount', { count: overview.openPetitionCount }),
+    },
+    {
+      kind: 'streetAction',
+      screen: 'StreetActionList',
+      summary: t('organizer.upcomingCount', { count: overview.upcomingStreetActionCount }),
+    },
+    {
       kind: 'member',
       screen: 'MemberList',
       summary: t('organizer.peopleCount', { count: overview.memberCount }),

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
+import { UPLOAD_MUTATION_KEY } from '../../hooks/organizer/useFileUpload';
 import { useServerCommand } from '../../hooks/useServerCommand';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { ApiError } from '../../services/api/errors';
@@ -54,6 +56,7 @@ export function RecordForm<
   const form = useForm<Values>({ resolver, defaultValues: initialValues });
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
   const { runCommand } = useServerCommand();
+  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
   const isFieldName = (name: string): name is Path<Values> => name in initialValues;
 
   function showFailure(error: unknown): void {
@@ -116,6 +119,7 @@ export function RecordForm<
       <StickyBar>
         <Button
           label={record ? t('forms.save') : t(`records.${kind}.create`)}
+          isDisabled={isUploading}
           isLoading={form.formState.isSubmitting}
           onPress={submitForm}
         />

@@ -3,12 +3,14 @@ import { useTeamBuildings } from '../../hooks/buildings/useBuildings';
 import { useCampaign, useCampaigns } from '../../hooks/campaigns/useCampaigns';
 import { useLiveCampaign } from '../../hooks/campaigns/useLiveCampaign';
 import { useStreets } from '../../hooks/campaigns/useStreets';
+import { useMaterialDownloads } from '../../hooks/materials/useMaterials';
 import { useTeam, useTeamMembers } from '../../hooks/teams/useTeams';
 
 function TeamQueries({ campaignId, teamId }: { campaignId: string; teamId: string }): null {
   useLiveCampaign(campaignId);
   useCampaign(campaignId);
   useStreets(campaignId);
+  useMaterialDownloads(campaignId);
   useTeam(teamId);
   useTeamMembers(teamId);
   useTeamBuildings(teamId);

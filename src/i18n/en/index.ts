@@ -6,6 +6,7 @@ import { eventErrors, eventStrings } from './events';
 import { feedErrors, feedStrings } from './feed';
 import { formStrings } from './forms';
 import { leadStrings } from './lead';
+import { materialStrings } from './materials';
 import { organizerStrings } from './organizer';
 import { planningErrors, planningStrings } from './planning';
 import { profileStrings } from './profile';
@@ -19,6 +20,7 @@ export const en = {
   ...feedStrings,
   ...formStrings,
   ...leadStrings,
+  ...materialStrings,
   ...organizerStrings,
   ...planningStrings,
   ...profileStrings,

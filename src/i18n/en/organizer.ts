@@ -136,7 +136,6 @@ export const organizerStrings = {
       edit: 'Edit event',
       create: 'Create event',
       place: 'Place',
-      endBeforeStart: 'The end must be after the start.',
       featured: 'Featured',
       featuredHint: 'Pinned on top of For You',
       cancelled: 'Cancelled',
@@ -251,6 +250,8 @@ export const organizerStrings = {
     removeTitle: 'Remove this comment?',
     removeMessage: 'Its text is erased for everyone.',
     dismiss: 'Dismiss',
+    dismissed: 'Report dismissed.',
+    suspendAuthor: 'Suspend author',
   },
   upload: {
     chooseImage: 'Choose an image',
@@ -259,6 +260,5 @@ export const organizerStrings = {
     progress: 'Uploading, {{percent}}%',
     pdfAttached: 'PDF attached',
     imageAttached: 'The uploaded image',
-    tooLarge: 'That file is over {{megabytes}} MB.',
   },
 } as const;

@@ -4,12 +4,14 @@ import { CampaignDetailScreen } from '../../screens/CampaignDetailScreen';
 import { CampaignMapScreen } from '../../screens/CampaignMapScreen';
 import { CorrectLogScreen } from '../../screens/CorrectLogScreen';
 import { JoinTeamScreen } from '../../screens/JoinTeamScreen';
+import { MaterialScreen } from '../../screens/MaterialScreen';
 import { StreetScreen } from '../../screens/StreetScreen';
 import { TeamLogsScreen } from '../../screens/TeamLogsScreen';
 import { TeamScreen } from '../../screens/TeamScreen';
 import { UncountedLogsScreen } from '../../screens/UncountedLogsScreen';
 import type { Audience } from '../../services/api/announcements';
 import type { DoorLog } from '../../services/api/doorLogs';
+import type { Material } from '../../services/api/materials';
 import { Stack } from '../stack';
 
 export type CampaignParams = {
@@ -22,6 +24,7 @@ export type CampaignParams = {
   UncountedLogs: undefined;
   TeamLogs: { teamId: string };
   CorrectLog: { log: DoorLog };
+  Material: { material: Material };
   Announce: Audience;
 };
 
@@ -36,6 +39,7 @@ export const campaignRoutes = (
     <Stack.Screen name="UncountedLogs" component={UncountedLogsScreen} />
     <Stack.Screen name="TeamLogs" component={TeamLogsScreen} />
     <Stack.Screen name="CorrectLog" component={CorrectLogScreen} />
+    <Stack.Screen name="Material" component={MaterialScreen} />
     <Stack.Screen name="Announce" component={AnnounceScreen} />
   </Stack.Group>
 );

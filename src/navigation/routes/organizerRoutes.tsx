@@ -4,9 +4,20 @@ import { BuildingListScreen } from '../../screens/organizer/BuildingListScreen';
 import { CampaignFormScreen } from '../../screens/organizer/CampaignFormScreen';
 import { CampaignListScreen } from '../../screens/organizer/CampaignListScreen';
 import { CampaignRecountsScreen } from '../../screens/organizer/CampaignRecountsScreen';
+import { EventFormScreen } from '../../screens/organizer/EventFormScreen';
+import { EventListScreen } from '../../screens/organizer/EventListScreen';
 import { ManageCampaignScreen } from '../../screens/organizer/ManageCampaignScreen';
+import { MaterialFormScreen } from '../../screens/organizer/MaterialFormScreen';
+import { MaterialListScreen } from '../../screens/organizer/MaterialListScreen';
 import { MemberListScreen } from '../../screens/organizer/MemberListScreen';
+import { ModerationScreen } from '../../screens/organizer/ModerationScreen';
 import { OrganizerToolsScreen } from '../../screens/organizer/OrganizerToolsScreen';
+import { PetitionFormScreen } from '../../screens/organizer/PetitionFormScreen';
+import { PetitionListScreen } from '../../screens/organizer/PetitionListScreen';
+import { PostFormScreen } from '../../screens/organizer/PostFormScreen';
+import { PostListScreen } from '../../screens/organizer/PostListScreen';
+import { StreetActionFormScreen } from '../../screens/organizer/StreetActionFormScreen';
+import { StreetActionListScreen } from '../../screens/organizer/StreetActionListScreen';
 import { TeamFormScreen } from '../../screens/organizer/TeamFormScreen';
 import { TeamListScreen } from '../../screens/organizer/TeamListScreen';
 import { VolunteersScreen } from '../../screens/organizer/VolunteersScreen';
@@ -28,7 +39,18 @@ export type OrganizerParams = {
   BuildingList: CampaignScope;
   BuildingForm: CampaignScope & FormParams & { createdTeamId?: string };
   AssignBuildings: CampaignScope;
+  MaterialList: CampaignScope;
+  MaterialForm: CampaignScope & FormParams;
+  PostList: undefined;
+  PostForm: FormParams;
+  EventList: undefined;
+  EventForm: FormParams;
+  PetitionList: undefined;
+  PetitionForm: FormParams;
+  StreetActionList: undefined;
+  StreetActionForm: FormParams;
   MemberList: undefined;
+  Moderation: undefined;
 };
 
 export const organizerRoutes = (
@@ -44,6 +66,17 @@ export const organizerRoutes = (
     <Stack.Screen name="BuildingList" component={BuildingListScreen} />
     <Stack.Screen name="BuildingForm" component={BuildingFormScreen} />
     <Stack.Screen name="AssignBuildings" component={AssignBuildingsScreen} />
+    <Stack.Screen name="MaterialList" component={MaterialListScreen} />
+    <Stack.Screen name="MaterialForm" component={MaterialFormScreen} />
+    <Stack.Screen name="PostList" component={PostListScreen} />
+    <Stack.Screen name="PostForm" component={PostFormScreen} />
+    <Stack.Screen name="EventList" component={EventListScreen} />
+    <Stack.Screen name="EventForm" component={EventFormScreen} />
+    <Stack.Screen name="PetitionList" component={PetitionListScreen} />
+    <Stack.Screen name="PetitionForm" component={PetitionFormScreen} />
+    <Stack.Screen name="StreetActionList" component={StreetActionListScreen} />
+    <Stack.Screen name="StreetActionForm" component={StreetActionFormScreen} />
     <Stack.Screen name="MemberList" component={MemberListScreen} />
+    <Stack.Screen name="Moderation" component={ModerationScreen} />
   </Stack.Group>
 );

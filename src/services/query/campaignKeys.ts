@@ -7,6 +7,7 @@ export const campaignKeys = {
   /** Also the prefix of every other query about the campaign. */
   detail: (campaignId: string) => ['campaigns', campaignId] as const,
   streets: (campaignId: string) => [...campaignKeys.detail(campaignId), 'streets'] as const,
+  materials: (campaignId: string) => [...campaignKeys.detail(campaignId), 'materials'] as const,
   teams: (campaignId: string) => [...campaignKeys.detail(campaignId), 'teams'] as const,
 };
 

@@ -1,0 +1,34 @@
+from tests.support.campaigns import log_doors
+from tests.support.feed import create_comment, create_post
+
+
+async def get_campaign_attention(organizer):
+    [attention] = (await organizer.get_json("/overview"))["openCampaigns"]
+    return attention
+
+
+async def test_overview_counts_logs_that_need_a_recount(organizer, member, building):
+    await log_doors(member, building, 2)
+    await log_doors(member, building, 12)
+
+    assert (await get_campaign_attention(organizer))["recountCount"] == 1
+
+
+async def test_overview_counts_teams_without_a_lead(organizer, lead, create_team):
+    await create_team()
+
+    assert (await get_campaign_attention(organizer))["leaderlessTeamCount"] == 1
+
+
+async def test_overview_counts_volunteers_without_a_team(organizer, member, create_canvasser):
+    await create_canvasser()
+
+    assert (await get_campaign_attention(organizer))["unassignedVolunteerCount"] == 1
+
+
+async def test_overview_counts_a_comment_reported_twice_once(organizer, volunteer, create_account):
+    comment = await create_comment(volunteer, await create_post(organizer))
+    for _ in range(2):
+        await (await create_account()).put(f"/comments/{comment['id']}/report")
+
+    assert (await organizer.get_json("/overview"))["reportedCommentCount"] == 1

@@ -1,0 +1,13 @@
+export const materialStrings = {
+  materials: {
+    kind: { pdf: 'PDF', image: 'Image' },
+    saved: 'Saved for offline',
+    emptyTitle: 'No materials yet',
+    emptyMessage: 'Scripts and leaflets from the organizers appear here.',
+    page: 'Page {{pageNumber}} of {{pageCount}}',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    unreadableTitle: "Couldn't open this file",
+    unreadableMessage: 'It may be damaged or locked. Ask an organizer to upload it again.',
+  },
+} as const;
