@@ -31,6 +31,21 @@ it('shows a new post as a system notification that opens it', async () => {
   expect(await phone.findByLabelText('Add a comment')).toBeOnTheScreen();
 });
 
+it('opens one screen when a tap is reported twice', async () => {
+  const post = await createPost(await createOrganizer());
+  const phone = await launchApp(await createAccount());
+  await phone.findByText('Heat bill');
+  const notification = { data: { subjectKind: 'post', subjectId: post.id } };
+
+  act(() => {
+    phone.device.notifications.simulateTap(notification);
+    phone.device.notifications.simulateTap(notification);
+  });
+  await phone.pressButton('Back');
+
+  expect(await phone.findByRole('tab', { name: 'For You' })).toBeOnTheScreen();
+});
+
 it('marks a notification read when it is opened', async () => {
   const account = await createAccount();
   await createPost(await createOrganizer());

@@ -35,8 +35,8 @@ export function PetitionCard({ petition }: { petition: Petition }): ReactElement
       onPress={() => navigation.navigate('PetitionDetail', { petitionId: id })}
     >
       <Card>
-        <Row style={styles.heading}>
-          <Column fill gap="xs">
+        <Row wrap style={styles.heading}>
+          <Column gap="xs" style={styles.texts}>
             <Text variant="subsection">{title}</Text>
             <Text variant="meta" color="textMuted">
               {closing}
@@ -56,5 +56,6 @@ export function PetitionCard({ petition }: { petition: Petition }): ReactElement
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'flex-start' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   status: { alignItems: 'flex-end' },
 });

@@ -3,6 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { type PhoneLocation, useLocation } from '../../hooks/actions/useLocation';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { StreetAction } from '../../services/api/streetActions';
@@ -20,8 +21,8 @@ import { StreetActionCard } from './StreetActionCard';
 function OrderNotice({ status, retryLocation, openSettings }: PhoneLocation): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row>
-      <Column fill>
+    <Row wrap gap="xs">
+      <Column style={styles.order}>
         <MetaLine
           icon={status === 'located' ? LocateFixed : CalendarDays}
           text={t(`streetActions.order.${status}`)}
@@ -90,3 +91,7 @@ export function StreetActionList({ query, onShowPetitions }: Props): ReactElemen
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  order: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+});

@@ -45,7 +45,11 @@ export function NotificationRow({
         <Text variant="row" color={isRead ? 'textMuted' : 'text'}>
           {title}
         </Text>
-        <Text variant="meta" color="textMuted">
+        <Text
+          variant="meta"
+          color="textMuted"
+          numberOfLines={subjectKind === 'post' ? 2 : undefined}
+        >
           {body}
         </Text>
         <Text variant="caption" color={isRead ? 'textMuted' : 'primary'}>

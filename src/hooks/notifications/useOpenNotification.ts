@@ -1,29 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { StackParams } from '../../navigation/stack';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { PendingLink } from '../../navigation/deepLinks';
 import type { NotificationTarget } from '../../services/notifications/target';
 import { useMarkRead } from './useInbox';
 
+function getSubjectRoute({ subjectKind, subjectId }: NotificationTarget): PendingLink['route'] {
+  switch (subjectKind) {
+    case 'post':
+      return { name: 'PostDetail', params: { postId: subjectId } };
+    case 'event':
+      return { name: 'EventDetail', params: { eventId: subjectId } };
+    case 'campaign':
+      return { name: 'CampaignDetail', params: { campaignId: subjectId } };
+    case 'team':
+      return { name: 'Team', params: { teamId: subjectId } };
+    case 'team_logs':
+      return { name: 'TeamLogs', params: { teamId: subjectId } };
+  }
+}
+
 /** Returns a function that marks a notification read and opens its subject. */
 export function useOpenNotification(): (target: NotificationTarget) => void {
-  // `navigate` would reuse an open screen of the same kind, with the text typed into it.
-  const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
+  const navigation = useNavigation();
   const markRead = useMarkRead();
-  return ({ subjectKind, subjectId, notificationId }) => {
-    if (notificationId) {
-      markRead.mutate(notificationId);
+  return target => {
+    if (target.notificationId) {
+      markRead.mutate(target.notificationId);
     }
-    switch (subjectKind) {
-      case 'post':
-        return navigation.push('PostDetail', { postId: subjectId });
-      case 'event':
-        return navigation.push('EventDetail', { eventId: subjectId });
-      case 'campaign':
-        return navigation.push('CampaignDetail', { campaignId: subjectId });
-      case 'team':
-        return navigation.push('Team', { teamId: subjectId });
-      case 'team_logs':
-        return navigation.push('TeamLogs', { teamId: subjectId });
+    const { name, params } = getSubjectRoute(target);
+    const currentRoute = navigation.getState()?.routes.at(-1);
+    const isAlreadyOpen =
+      currentRoute?.name === name &&
+      Object.values(currentRoute.params ?? {}).includes(target.subjectId);
+    if (!isAlreadyOpen) {
+      navigation.dispatch(StackActions.push(name, params));
     }
   };
 }

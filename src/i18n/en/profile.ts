@@ -36,7 +36,7 @@ export const profileStrings = {
     blockedPeople: 'Blocked people',
     blockedDescription: 'Their comments are hidden from you',
     noBlocksTitle: 'Nobody is blocked',
-    noBlocksMessage: "To hide someone's comments, choose Block in the menu of one of them.",
+    noBlocksMessage: "To hide someone's comments, open a comment's menu and choose Block.",
     unblock: 'Unblock',
     unblockPerson: 'Unblock {{name}}',
     export: 'Export my data',
@@ -77,7 +77,7 @@ export const profileStrings = {
       },
     },
     whileClosed:
-      'While Stoopside is closed you get only reminders, and an email when plans are moved or cancelled. Everything else waits under the bell in For You.',
+      'While Stoopside is closed you get only reminders, and emails about announcements and changed plans. Everything else waits under the bell in For You.',
     eventReminder: 'Starts at {{time}} · {{place}}',
     teamReminder: '{{name}} meets at {{time}}',
   },
