@@ -19,7 +19,8 @@ export const actionStrings = {
     sign: 'Sign',
     signed: 'Signed',
     confirmTitle: 'Sign this petition?',
-    confirmMessage: "Organizers will see your name. You can't take a signature back.",
+    confirmMessage:
+      "Organizers will see your name, email and neighbourhood. You can't take a signature back.",
     confirmSign: 'Sign petition',
     thanks: 'Thank you for signing.',
   },
