@@ -30,6 +30,9 @@ def normalize_image(source: BinaryIO) -> Image.Image:
 def _copy_pixels(image: Image.Image) -> Image.Image:
     image.draft(None, MAX_STORED_SIZE)
     ImageOps.exif_transpose(image, in_place=True)
+    if image.mode == "I;16":
+        # Pillow clips 16-bit greyscale to white instead of scaling it.
+        image = image.point(lambda value: value / 256)
     pixels = image.convert("RGBA" if image.has_transparency_data else "RGB")
     pixels.thumbnail(MAX_STORED_SIZE)
     result = Image.new("RGB", pixels.size, "white")

@@ -64,6 +64,12 @@ async def test_transparency_becomes_white(organizer):
     assert image.getpixel((0, 0)) == (255, 255, 255)
 
 
+async def test_16_bit_greyscale_keeps_its_brightness(organizer):
+    image = await upload_and_download_image(organizer, build_image(mode="I;16", color=0x8000))
+
+    assert image.getpixel((0, 0)) == (128, 128, 128)
+
+
 async def test_pdf_is_recognized_by_content(organizer, volunteer):
     file = await upload_file(organizer, PDF_CONTENT, name="photo.png")
 
