@@ -94,9 +94,9 @@ it('shows a past event read-only', async () => {
 });
 
 describe('calendar', () => {
-  async function saveToCalendar(phone, expectedMessage) {
+  async function saveToCalendar(phone, expectedMessage, shownPlace = 'Marcus Garvey Park') {
     await openEvent(phone);
-    await phone.pullToRefresh();
+    await phone.findByText(shownPlace);
     await phone.pressButton('Add to calendar');
     await phone.findByText(expectedMessage);
     return [...phone.device.calendar.entries.values()];
@@ -125,8 +125,9 @@ describe('calendar', () => {
     const { phone, updateEvent } = await launchWithEvent();
     await saveToCalendar(phone, 'Added to your calendar');
     await updateEvent({ placeName: 'City Hall' });
+    const restartedPhone = await restartApp(phone);
 
-    const entries = await saveToCalendar(await restartApp(phone), 'Updated in your calendar');
+    const entries = await saveToCalendar(restartedPhone, 'Updated in your calendar', 'City Hall');
 
     expect(entries).toMatchObject([{ location: 'City Hall' }]);
   });
