@@ -1,3 +1,49 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["exports"])
+from fastapi import APIRouter, Query
+
+from stoopside.auth.dependencies import ORGANIZER_ONLY, CurrentUser
+from stoopside.campaigns.dependencies import VisibleCampaign
+from stoopside.database import DatabaseSession
+from stoopside.events.models import Event
+from stoopside.exports import queries
+from stoopside.exports.csv_files import CsvResponse, build_csv_response
+from stoopside.orm import get_record
+from stoopside.petitions.models import Petition
+from stoopside.settings import AppSettings
+from stoopside.teams.permissions import require_lead
+
+router = APIRouter(tags=["exports"], default_response_class=CsvResponse)
+
+
+@router.get("/campaigns/{campaign_id}/buildings.csv")
+async def export_buildings(
+    campaign: VisibleCampaign,
+    session: DatabaseSession,
+    user: CurrentUser,
+    settings: AppSettings,
+    team_id: Annotated[UUID | None, Query(alias="teamId")] = None,
+) -> CsvResponse:
+    """Export the campaign's buildings, for organizers, or one team's, also for its leads."""
+    await require_lead(session, user, team_id)
+    result = await session.execute(queries.select_buildings(campaign.id, team_id))
+    return build_csv_response(result, "buildings.csv", settings.time_zone)
+
+
+@router.get("/events/{event_id}/attendees.csv", dependencies=ORGANIZER_ONLY)
+async def export_attendees(
+    event_id: UUID, session: DatabaseSession, settings: AppSettings
+) -> CsvResponse:
+    await get_record(session, Event, event_id)
+    result = await session.execute(queries.select_attendees(event_id))
+    return build_csv_response(result, "attendees.csv", settings.time_zone)
+
+
+@router.get("/petitions/{petition_id}/signers.csv", dependencies=ORGANIZER_ONLY)
+async def export_signers(
+    petition_id: UUID, session: DatabaseSession, settings: AppSettings
+) -> CsvResponse:
+    await get_record(session, Petition, petition_id)
+    result = await session.execute(queries.select_signers(petition_id))
+    return build_csv_response(result, "signers.csv", settings.time_zone)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopside.orm import Record
@@ -17,6 +17,8 @@ class Street(Record):
     name: Mapped[str]
     # normalize_name(name): two spellings of one street have the same key.
     name_key: Mapped[str]
+    # The keys from before a rename or a merge, by which a repeated import finds the street.
+    former_name_keys: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     door_total: Mapped[int] = mapped_column(default=0)
     doors_knocked: Mapped[int] = mapped_column(default=0)
     version: Mapped[int] = mapped_column(default=1)

@@ -1,6 +1,10 @@
 from uuid import UUID
 
-from stoopside.schemas import ApiModel
+from stoopside.schemas import ApiModel, Title
+
+
+class StreetUpdate(ApiModel):
+    name: Title
 
 
 class StreetProgress(ApiModel):

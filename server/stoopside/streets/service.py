@@ -3,9 +3,10 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stoopside.buildings.models import Building
 from stoopside.orm import get_schema_columns
 from stoopside.streets.models import Street
 from stoopside.streets.names import build_natural_sort_key, normalize_name
@@ -72,3 +73,18 @@ async def get_or_create_street(session: AsyncSession, campaign_id: UUID, name: s
 
 async def delete_street_if_empty(session: AsyncSession, street_id: UUID) -> None:
     await session.execute(delete(Street).where(Street.id == street_id, Street.door_total == 0))
+
+
+async def recount_door_totals(session: AsyncSession, campaign_id: UUID) -> None:
+    """Sum the doors of each street anew. The caller holds the campaign's exclusive lock."""
+    door_total = (
+        select(func.sum(Building.door_count))
+        .where(Building.street_id == Street.id)
+        .scalar_subquery()
+    )
+    connection = await session.connection()
+    await connection.execute(
+        update(Street)
+        .where(Street.campaign_id == campaign_id, Street.door_total != door_total)
+        .values(door_total=door_total, version=Street.version + 1)
+    )

@@ -1,0 +1,44 @@
+import csv
+import io
+from collections import Counter
+from collections.abc import Iterator
+from itertools import islice
+
+from stoopside.imports.errors import AddressFileError
+from stoopside.imports.limits import MAX_LEADING_ROW_COUNT, check_row_count
+from stoopside.imports.tables import Table, build_table, score_header
+
+# The comma is last, so that it loses a tie that decimal commas cause.
+DELIMITERS = "\t;|,"
+SAMPLE_LENGTH = 65_536
+
+
+def read_delimited_text(text: str) -> Table:
+    delimiter = max(DELIMITERS, key=lambda delimiter: _score_delimiter(text, delimiter))
+    # Counting is several times faster than parsing, so an oversized file is refused early.
+    check_row_count(sum(map(any, _read_grid(text, delimiter))) - MAX_LEADING_ROW_COUNT)
+    return build_table(_read_grid(text, delimiter))
+
+
+def _score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
+    """Prefer the delimiter that reveals a header, then the one with most rows of one width."""
+    reader = csv.reader(io.StringIO(text[:SAMPLE_LENGTH], newline=""), delimiter=delimiter)
+    rows = list(islice(filter(any, reader), MAX_LEADING_ROW_COUNT))
+    width_counts = Counter(len(cells) for cells in rows if len(cells) > 1)
+    return score_header(rows), max(width_counts.values(), default=0)
+
+
+def _read_grid(text: str, delimiter: str) -> Iterator[list[str]]:
+    # Without `strict`, an unclosed quotation mark would turn all later rows into one cell.
+    reader = csv.reader(
+        io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    row_number = 1
+    try:
+        for cells in reader:
+            yield cells
+            row_number += 1
+    except csv.Error as error:
+        raise AddressFileError(
+            f'Row {row_number:,} has a quotation mark (") that is misplaced or never closed.'
+        ) from error

@@ -1,0 +1,78 @@
+import pytest
+
+from stoopside.campaigns.area import AreaPolygon
+from stoopside.imports.errors import AddressFileError
+from tests.support.campaigns import HARLEM_AREA
+from tests.support.planning import build_csv, parse_file, read_buildings
+
+VALID_ROWS = ["Main St,1,40.8,-73.95,4", "Main St,3,40.8,-73.95,4"]
+
+
+@pytest.mark.parametrize(
+    ("row", "reason"),
+    [
+        (",2,40.8,-73.95,4", "no_street"),
+        ("Main St,NULL,40.8,-73.95,4", "no_house_number"),
+        ("Main St,3-Jan,40.8,-73.95,4", "date_as_house_number"),
+        ("#REF!,2,40.8,-73.95,4", "invalid_address"),
+        ("Main St,2,,,4", "no_coordinates"),
+        ("Main St,2,0,0,4", "no_coordinates"),
+        ("Main St,2,407.981.191,-73.95,4", "invalid_coordinates"),
+        ("Main St,2,230000,997000,4", "projected_coordinates"),
+        ("Main St,2,-73.95,40.8,4", "swapped_coordinates"),
+        ("Main St,2,40.8,73.95,4", "distant_coordinates"),
+        ("Main St,2,40.8,-73.95,0", "zero_doors"),
+        ("Main St,2,40.8,-73.95,2.5", "invalid_doors"),
+        ("Main St,2,40.8,-73.95,-3", "invalid_doors"),
+        ("Main St,2,40,8,-73,95,4", "extra_cells"),
+    ],
+)
+def test_unusable_row_is_reported_with_number_and_reason(row, reason):
+    [skipped_row] = parse_file(build_csv(*VALID_ROWS, "", row)).report.skipped_rows
+
+    assert (skipped_row.row_number, skipped_row.reason) == (5, reason)
+
+
+def test_spellings_of_one_address_are_one_building():
+    content = build_csv("West 120th Street,12 a,40.8,-73.95,4", "WEST  120 STREET,12A,40.8,-73.95,")
+
+    assert read_buildings(content) == [("West 120th Street", "12A", 40.8, -73.95, 5)]
+
+
+def test_rows_without_a_door_value_are_counted_as_assumed():
+    report = parse_file(build_csv(*VALID_ROWS, "Main St,5,40.8,-73.95,")).report
+
+    assert report.assumed_door_count == 1
+
+
+def test_same_address_in_another_town_is_reported():
+    report = parse_file(build_csv(*VALID_ROWS, "Main St,1,40.95,-73.85,4")).report
+
+    assert report.distant_merged_row_count == 1
+
+
+@pytest.mark.parametrize(
+    ("cells", "door_count"),
+    [('40.8,-73.9,"1,200"', 1200), ('"40,8","-73,9",1.200', 1200), ("40.8,-73.9,12.000", 12)],
+)
+def test_door_value_follows_the_decimal_mark_of_the_coordinates(cells, door_count):
+    assert parse_file(build_csv(f"Main St,1,{cells}")).report.door_count == door_count
+
+
+def test_projected_coordinates_are_named():
+    with pytest.raises(AddressFileError, match="projected"):
+        parse_file(build_csv("Rue Haute,1,906010.92,6917321.29", header="street,number,x,y"))
+
+
+@pytest.mark.parametrize(
+    ("position", "fields"),
+    [
+        ("-73.95,40.8", {"area": AreaPolygon(**HARLEM_AREA)}),
+        ("-73.95,40.8", {}),
+        ("-122.4,37.8", {}),
+        ("5.83,49.32", {"known_positions": [(5.8, 49.3)]}),
+    ],
+)
+def test_swapped_coordinates_are_named(position, fields):
+    with pytest.raises(AddressFileError, match="swapped"):
+        parse_file(build_csv(f"Main St,1,{position},4"), **fields)
