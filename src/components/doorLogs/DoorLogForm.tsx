@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useLogDoors } from '../../hooks/doorLogs/useLogDoors';
 import { usePendingDoors } from '../../hooks/doorLogs/useOutboxState';
-import { useNextBuilding } from '../../hooks/teams/useNextBuilding';
+import { useIsWalkFinished, useNextBuilding } from '../../hooks/teams/useNextBuilding';
 import type { Building } from '../../services/api/buildings';
 import type { DoorCounts } from '../../services/api/doorLogs';
 import { hasDoorsLeft } from '../../utils/nextBuilding';
@@ -39,8 +39,7 @@ export function DoorLogForm({ building, onNext }: Props): ReactElement {
   const nextBuilding = useNextBuilding(building.teamId ?? undefined, building.id);
   const pendingCount = pendingDoors.get(building.id) ?? 0;
   const remainingDoors = Math.max(0, building.doorCount - building.doorsKnocked - pendingCount);
-  const isTeamFinished =
-    building.teamId !== null && !nextBuilding && !hasDoorsLeft(building, pendingDoors);
+  const isTeamFinished = useIsWalkFinished(building.teamId ?? undefined);
 
   function submitLog(): void {
     if (!isSubmitted.current) {

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeamBuildings } from '../../hooks/buildings/useBuildings';
 import { useCampaign } from '../../hooks/campaigns/useCampaigns';
-import { useNextBuilding } from '../../hooks/teams/useNextBuilding';
+import { useIsWalkFinished, useNextBuilding } from '../../hooks/teams/useNextBuilding';
 import type { Team } from '../../services/api/teams';
 import { Button } from '../ui/Button';
 import { NoticeRow } from '../ui/NoticeRow';
@@ -19,6 +19,7 @@ export function NextBuildingBar({ team }: { team: Team }): ReactElement | null {
   const campaign = useCampaign(campaignId).data;
   const buildingCount = useTeamBuildings(teamId).data?.length;
   const nextBuilding = useNextBuilding(teamId);
+  const isWalkFinished = useIsWalkFinished(teamId);
 
   if (!campaign || !buildingCount) {
     return null;
@@ -41,7 +42,11 @@ export function NextBuildingBar({ team }: { team: Team }): ReactElement | null {
           }
         />
       ) : (
-        <NoticeRow tone="success" icon={PartyPopper} message={t('teams.allDone')} />
+        <NoticeRow
+          tone="success"
+          icon={PartyPopper}
+          message={isWalkFinished ? t('teams.allDone') : t('walk.covered')}
+        />
       )}
     </StickyBar>
   );

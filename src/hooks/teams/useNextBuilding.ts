@@ -1,13 +1,19 @@
 import type { Building } from '../../services/api/buildings';
-import { findNextBuilding } from '../../utils/nextBuilding';
+import { findNextBuilding, hasDoorsLeft } from '../../utils/nextBuilding';
 import { useTeamBuildings } from '../buildings/useBuildings';
 import { usePendingDoors } from '../doorLogs/useOutboxState';
+import { useWalkSection } from './useWalkSection';
 
-/** Returns the building of the team's walk that the user should knock after `currentId`. */
+/** Returns the building of the user's section that they should knock after `currentId`. */
 export function useNextBuilding(
   teamId: string | undefined,
   currentId?: string,
 ): Building | undefined {
-  const walk = useTeamBuildings(teamId).data ?? [];
-  return findNextBuilding(walk, usePendingDoors(), currentId);
+  return findNextBuilding(useWalkSection(teamId).buildings, usePendingDoors(), currentId);
+}
+
+export function useIsWalkFinished(teamId: string | undefined): boolean {
+  const walk = useTeamBuildings(teamId).data;
+  const pendingDoors = usePendingDoors();
+  return walk !== undefined && !walk.some(building => hasDoorsLeft(building, pendingDoors));
 }
