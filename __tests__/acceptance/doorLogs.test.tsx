@@ -2,32 +2,18 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 import {
   createCanvass,
   getCampaignTotal,
+  launchAtBuilding,
+  launchWithPendingLog,
   logDoors,
   openBuilding,
   openMyTeam,
   submitLog,
 } from '../support/campaigns';
-import { createDevice, launchApp, launchApps, restartApp } from '../support/phone';
+import { createDevice, launchApps, restartApp } from '../support/phone';
 import { createAccount } from '../support/server';
 import { requestCode } from '../support/signIn';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
-
-async function launchAtBuilding() {
-  const canvass = await createCanvass();
-  const phone = await launchApp(canvass.member);
-  await openBuilding(phone, canvass.building);
-  await phone.findByLabelText('Doors knocked');
-  return { ...canvass, phone };
-}
-
-async function launchWithPendingLog() {
-  const context = await launchAtBuilding();
-  await context.phone.setDeviceState({ isOnline: false });
-  await logDoors(context.phone, 3);
-  await context.phone.findByText('Pending');
-  return context;
-}
 
 async function undoLog(phone) {
   await phone.pressButton(/^Undo: /);

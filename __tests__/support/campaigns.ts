@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { randomUUID } from 'node:crypto';
+import { launchApp } from './phone';
 import { createAccount, createOrganizer } from './server';
 
 export const HARLEM_AREA = {
@@ -105,4 +106,20 @@ export async function openBuilding(phone, building) {
 export async function logDoors(phone, knocked) {
   await phone.enterText('Doors knocked', String(knocked));
   await phone.pressButton(new RegExp(`^Log ${knocked} door`));
+}
+
+export async function launchAtBuilding() {
+  const canvass = await createCanvass();
+  const phone = await launchApp(canvass.member);
+  await openBuilding(phone, canvass.building);
+  await phone.findByLabelText('Doors knocked');
+  return { ...canvass, phone };
+}
+
+export async function launchWithPendingLog() {
+  const context = await launchAtBuilding();
+  await context.phone.setDeviceState({ isOnline: false });
+  await logDoors(context.phone, 3);
+  await context.phone.findByText('Pending');
+  return context;
 }

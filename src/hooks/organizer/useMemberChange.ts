@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { updateMember } from '../../services/api/members';
+import { deleteMember, updateMember } from '../../services/api/members';
 import { useServerCommand } from '../useServerCommand';
 
 const MEMBER_UPDATES = {
@@ -9,9 +9,9 @@ const MEMBER_UPDATES = {
   restore: { suspended: false },
 } as const;
 
-export type MemberChange = keyof typeof MEMBER_UPDATES;
+export type MemberChange = keyof typeof MEMBER_UPDATES | 'delete';
 
-/** Returns a function that changes a member's role or suspension, after a confirmation. */
+/** Returns a function that changes or deletes a member's account, after a confirmation. */
 export function useMemberChange(): (change: MemberChange, userId: string, name: string) => void {
   const { t } = useTranslation();
   const { runCommand } = useServerCommand();
@@ -21,8 +21,11 @@ export function useMemberChange(): (change: MemberChange, userId: string, name: 
         title: t(`records.member.${change}.title`, { name }),
         message: t(`records.member.${change}.message`),
         confirmLabel: t(`records.member.${change}.action`),
-        isDestructive: change === 'suspend' || change === 'revoke',
+        isDestructive: change !== 'grant' && change !== 'restore',
       },
-      sendRequest: http => updateMember(http, userId, MEMBER_UPDATES[change]),
+      sendRequest: http =>
+        change === 'delete'
+          ? deleteMember(http, userId)
+          : updateMember(http, userId, MEMBER_UPDATES[change]),
     });
 }

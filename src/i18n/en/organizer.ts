@@ -204,6 +204,12 @@ export const organizerStrings = {
         title: 'Suspend {{name}}?',
         message: "They are signed out at once, and can't sign in until you restore them.",
       },
+      delete: {
+        action: 'Delete account',
+        title: "Delete {{name}}'s account?",
+        message:
+          'Do this when they ask you to. Their profile, likes, comments and RSVPs go for good. Their doors and signatures still count, without a name.',
+      },
       restore: {
         action: 'Restore',
         title: 'Restore {{name}}?',

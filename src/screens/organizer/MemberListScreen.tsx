@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,12 @@ export function MemberListScreen(): ReactElement {
         label: t(`records.member.${accessChange}.action`),
         icon: Ban,
         isDestructive: !suspended,
+      },
+      {
+        value: 'delete',
+        label: t('records.member.delete.action'),
+        icon: Trash2,
+        isDestructive: true,
       },
     ]);
     if (change) {

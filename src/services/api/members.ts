@@ -8,3 +8,7 @@ export async function updateMember(
 ): Promise<void> {
   await http.patch(`/users/${userId}`, body);
 }
+
+export async function deleteMember(http: HttpClient, userId: string): Promise<void> {
+  await http.delete(`/users/${userId}`);
+}

@@ -1,4 +1,4 @@
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { KeyValueStorage, Unsubscribe } from '../../device/DeviceServices';
 import { hasErrorCode } from '../api/errors';
 
@@ -8,6 +8,8 @@ const WRITE_DELAY_MS = 2000;
 const MAX_ENTRY_COUNT = 400;
 /** Android cannot read a stored value above about 2 MB. */
 const MAX_ENTRY_LENGTH = 1_000_000;
+/** A longer list cannot fit an entry, and serializing it would block the JavaScript thread. */
+const MAX_LIST_LENGTH = 5000;
 const MAX_STORED_PAGE_COUNT = 3;
 
 interface StoredQuery {
@@ -26,9 +28,30 @@ function parseStoredQuery(text: string | null): StoredQuery | null {
   }
 }
 
-function limitPages(key: string, value: unknown): unknown {
-  const isPageList = (key === 'pages' || key === 'pageParams') && Array.isArray(value);
-  return isPageList ? value.slice(0, MAX_STORED_PAGE_COUNT) : value;
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function keepFirstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return {
+    pages: pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
+}
+
+/** Returns null for a deleted record, and for data that is too large to store. */
+function serializeQuery({ queryKey, state: { data, dataUpdatedAt, error } }: Query): string | null {
+  if (hasErrorCode(error, 'not_found') || (Array.isArray(data) && data.length > MAX_LIST_LENGTH)) {
+    return null;
+  }
+  const entry: StoredQuery = {
+    version: FORMAT_VERSION,
+    queryKey,
+    data: isPagedData(data) ? keepFirstPages(data) : data,
+    updatedAt: dataUpdatedAt,
+  };
+  const text = JSON.stringify(entry);
+  return text.length <= MAX_ENTRY_LENGTH ? text : null;
 }
 
 /**
@@ -108,20 +131,13 @@ export class QueryPersister {
     return (await this.storage.getAllKeys()).filter(key => key.startsWith(this.keyPrefix));
   }
 
-  private async writeQuery({ queryKey, queryHash, state }: Query): Promise<void> {
-    const key = this.keyPrefix + queryHash;
-    const entry: StoredQuery = {
-      version: FORMAT_VERSION,
-      queryKey,
-      data: state.data,
-      updatedAt: state.dataUpdatedAt,
-    };
-    const text = JSON.stringify(entry, limitPages);
-    const isStorable = text.length <= MAX_ENTRY_LENGTH && !hasErrorCode(state.error, 'not_found');
+  private async writeQuery(query: Query): Promise<void> {
+    const key = this.keyPrefix + query.queryHash;
+    const text = serializeQuery(query);
     try {
-      await (isStorable ? this.storage.setItem(key, text) : this.storage.removeMany([key]));
+      await (text === null ? this.storage.removeMany([key]) : this.storage.setItem(key, text));
     } catch (error) {
-      console.warn(`storing query ${queryHash} failed`, error);
+      console.warn(`storing query ${query.queryHash} failed`, error);
     }
   }
 }
