@@ -1,3 +1,4 @@
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -45,4 +46,7 @@ def create_app(settings: Settings, push_gateway: PushGateway | None = None) -> F
 
 def create_app_from_environment() -> FastAPI:
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
-    return create_app(Settings())
+    app = create_app(Settings())
+    # A full collection stops all requests, and would spend most of its time on startup objects.
+    gc.freeze()
+    return app

@@ -66,6 +66,7 @@ def parse_address_file(request: ParseRequest) -> ParsedFile:
     if area is None and buildings:
         area = build_outline(np.array(positions), AREA_MARGIN_METERS)
     skipped_row_count = sum(map(len, skipped.values()))
+    accented_names = (b.street_name for b in buildings if not b.street_name.isascii())
     report = FileReport(
         **dict(choice),
         row_count=len(rows) + skipped_row_count,
@@ -81,6 +82,7 @@ def parse_address_file(request: ParseRequest) -> ParsedFile:
         ],
         skipped_rows=_list_skipped_rows(skipped),
         unread_sheet_names=table.unread_sheet_names,
+        guessed_spelling=next(accented_names, None) if table.is_encoding_guessed else None,
         area_polygon=area,
         positions=positions,
     )

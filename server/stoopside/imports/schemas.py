@@ -92,6 +92,9 @@ class FileReport(ColumnChoice):
     skip_counts: list[SkipCount]
     skipped_rows: list[SkippedRow] = Field(description="The first 1,000 rows of each reason.")
     unread_sheet_names: list[str]
+    guessed_spelling: str | None = Field(
+        description="A street name with accents to check, if the file is not in a Unicode encoding."
+    )
     area_polygon: AreaPolygon | None
     positions: list[tuple[float, float]] = Field(description="[longitude, latitude] per building.")
 

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stoopside.buildings.bulk import insert_records, update_buildings
+from stoopside.buildings.bulk import insert_records, stream_rows, update_buildings
 from stoopside.buildings.models import MAX_BUILDINGS_PER_CAMPAIGN, Building, BuildingStatus
 from stoopside.buildings.service import TooManyBuildingsError
 from stoopside.imports.addresses import is_number_written_first
@@ -37,10 +37,9 @@ async def find_changes(
     streets = await _load_streets(session, campaign_id)
     columns = Building.id, Building.street_id, Building.house_number, Building.door_count
     statement = select(*columns, Building.status).filter_by(campaign_id=campaign_id)
-    rows = (await session.execute(statement)).all()
     get_number_key = cache(normalize_house_number)
     stored_buildings = defaultdict(list)
-    for row in rows:
+    async for row in stream_rows(session, statement):
         stored_buildings[row.street_id, get_number_key(row.house_number)].append(row)
 
     changes = ImportChanges()
@@ -53,7 +52,7 @@ async def find_changes(
             [stored] = matches
             if stored.door_count != building.door_count and stored.status == BuildingStatus.TODO:
                 changes.door_counts[stored.id] = building.door_count
-    building_count = len(rows) + len(changes.new_buildings)
+    building_count = sum(map(len, stored_buildings.values())) + len(changes.new_buildings)
     if building_count > MAX_BUILDINGS_PER_CAMPAIGN:
         raise TooManyBuildingsError(
             f"building_count={building_count} would exceed {MAX_BUILDINGS_PER_CAMPAIGN}"

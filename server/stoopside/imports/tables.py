@@ -26,6 +26,7 @@ class Table:
     column_names: list[str]
     rows: Iterator[Row]
     unread_sheet_names: list[str] = field(default_factory=list)
+    is_encoding_guessed: bool = False
 
 
 def format_cell(value: object) -> str:
@@ -57,6 +58,11 @@ def build_table(grid: Iterable[list[str]]) -> Table:
         for number, cells in chain(first_lines[data_index:], lines)
     )
     return Table(names, rows)
+
+
+def count_leading_rows(grid: Iterable[list[str]]) -> int:
+    """Count the rows above the first data row."""
+    return next((row.number - 1 for row in build_table(grid).rows), 0)
 
 
 def _find_header(rows: list[list[str]]) -> tuple[list[str], int]:

@@ -29,7 +29,11 @@ FORMULA_ESCAPE = re.compile(r"^'(?=[-=+@\d])")
 SEXAGESIMAL_ANGLE = re.compile(
     r"(?P<prefix>[-NSEW]?) ?(?P<degrees>\d+(?:\.\d+)?) ?[°º]? ?"
     r"(?:(?<!\d)(?P<minutes>\d+(?:\.\d+)?)['’\u2032] ?)?"
-    r"(?:(?<!\d)(?P<seconds>\d+(?:\.\d+)?)(?:[\"”\u2033]|'') ?)?(?P<suffix>[NSEW]?)"
+    r"(?:(?<!\d)(?P<seconds>\d+(?:\.\d+)?)(?:[\"”\u2033]|'') ?)?(?P<suffix>[-NSEW]?)"
+)
+# Word processors change the minus sign, and accounting formats replace it with parentheses.
+NUMBER_PUNCTUATION = str.maketrans(
+    ",\N{FULLWIDTH FULL STOP}\N{MINUS SIGN}\N{EN DASH}\N{FULLWIDTH HYPHEN-MINUS}(", "..----", ")"
 )
 PAIR_SEPARATOR = re.compile(r" ?; ?|,? ")
 WKT_START = re.compile(r"(?:SRID=\d+;)?(?=(?:MULTI)?(?:POINT|POLYGON))", re.IGNORECASE)
@@ -58,11 +62,10 @@ def parse_coordinate(text: str) -> float:
     """Read "-73.95", "-73,95", "73.95 W" or degrees, minutes and seconds."""
     if not text:
         raise SkippedRowError(SkipReason.NO_COORDINATES)
-    text = text.replace(",", ".").replace("\N{MINUS SIGN}", "-")
     try:
-        degrees = float(text)
+        degrees = float(text.replace(",", "."))
     except ValueError:
-        degrees = _parse_angle(text.upper())
+        degrees = _parse_angle(text.translate(NUMBER_PUNCTUATION).upper())
     if not math.isfinite(degrees):
         raise SkippedRowError(SkipReason.INVALID_COORDINATES)
     if abs(degrees) > 180:

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Text, case, cast, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stoopside.buildings.bulk import stream_rows
 from stoopside.buildings.models import Building, BuildingStatus
 from stoopside.splits.planning import ExistingTeam, Meeting, SplitBuilding
 from stoopside.streets.models import Street
@@ -22,7 +23,7 @@ async def list_buildings(session: AsyncSession, campaign_id: UUID) -> list[Split
         (Building.status == BuildingStatus.DONE, 0),
         else_=Building.door_count - Building.doors_knocked,
     )
-    rows = await session.execute(
+    statement = (
         select(
             cast(Building.id, Text),
             cast(Building.team_id, Text),
@@ -36,7 +37,7 @@ async def list_buildings(session: AsyncSession, campaign_id: UUID) -> list[Split
         .join_from(Building, Street)
         .where(Building.campaign_id == campaign_id)
     )
-    return [SplitBuilding(*row) for row in rows]
+    return [SplitBuilding(*row) async for row in stream_rows(session, statement)]
 
 
 async def lock_teams(session: AsyncSession, campaign_id: UUID) -> dict[UUID, Team]:

@@ -56,6 +56,10 @@ def test_line_delimited_geojson_numbers_its_features():
     assert (skipped_row.row_number, skipped_row.reason) == (2, "no_coordinates")
 
 
+def test_guessed_encoding_is_reported_with_a_name_to_check():
+    assert parse_file(CLEAN_TEXT.encode("cp1252")).report.guessed_spelling == "Allée des Cités"
+
+
 def test_unread_sheets_are_reported():
     rows = [HEADER.split(","), *BUILDINGS]
 
@@ -81,7 +85,7 @@ def test_unreadable_file_is_refused_with_the_cause(content, message):
 
 def test_file_over_the_row_limit_is_refused():
     with pytest.raises(AddressFileError, match="more than 500,000 rows"):
-        parse_file(build_csv(*["A,1,1,1,1"] * 501_000))
+        parse_file(build_csv(*["A,1,1,1,1"] * 500_001))
 
 
 def test_file_over_the_building_limit_is_refused():

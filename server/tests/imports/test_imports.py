@@ -2,6 +2,7 @@ import asyncio
 
 import shapely
 
+from stoopside.buildings import bulk
 from stoopside.imports import storage
 from stoopside.imports.limits import MAX_FILE_SIZE
 from tests.support.campaigns import get_totals, log_doors
@@ -30,6 +31,14 @@ async def test_number_follows_the_street_where_that_is_the_custom(organizer, cam
 
     [building] = await list_records(organizer, campaign, "buildings")
     assert building["address"] == "Kerkstraat 7"
+
+
+async def test_import_stores_every_batch(organizer, campaign, monkeypatch):
+    monkeypatch.setattr(bulk, "BATCH_SIZE", 50)
+
+    await import_file(organizer, campaign, build_grid_file())
+
+    assert len(await list_records(organizer, campaign, "buildings")) == 120
 
 
 async def test_dry_run_stores_nothing(organizer, campaign):

@@ -33,6 +33,13 @@ def test_unusable_row_is_reported_with_number_and_reason(row, reason):
     assert (skipped_row.row_number, skipped_row.reason) == (5, reason)
 
 
+@pytest.mark.parametrize("longitude", ["–73.95", "(73.95)", "73.95-", "73.95° W", "W 73°57'"])
+def test_western_longitude_is_negative(longitude):
+    [building] = parse_file(build_csv(f"Main St,1,40.8,{longitude},4")).buildings
+
+    assert building.lng == -73.95
+
+
 def test_spellings_of_one_address_are_one_building():
     content = build_csv("West 120th Street,12 a,40.8,-73.95,4", "WEST  120 STREET,12A,40.8,-73.95,")
 

@@ -46,6 +46,13 @@ export const ImportPreview = memo(({ preview }: { preview: ImportResult }): Reac
         />
       )}
       <RowReport preview={preview} />
+      {preview.guessedSpelling !== null && (
+        <NoticeRow
+          tone="warning"
+          icon={TriangleAlert}
+          message={t('imports.guessedSpelling', { name: preview.guessedSpelling })}
+        />
+      )}
       {notices
         .filter(({ count }) => count > 0)
         .map(({ key, tone, count }) => (

@@ -42,6 +42,7 @@ export const planningStrings = {
       "{{count, number}} merged rows are far from their address. If the file covers several towns, draw the campaign's area first.",
     unreadSheets_one: 'Only one sheet is read. Left out: {{names}}.',
     unreadSheets_other: 'Only one sheet is read. {{count}} are left out: {{names}}.',
+    guessedSpelling: 'If “{{name}}” is misspelled, save the file as CSV UTF-8 and choose it again.',
     assumed_one: '1 row has no door count, so it counts as one door.',
     assumed_other: '{{count, number}} rows have no door count, so each counts as one door.',
     existing_one: "1 building is already in the campaign and won't be added again.",

@@ -6,7 +6,7 @@ from itertools import islice
 
 from stoopside.imports.errors import AddressFileError
 from stoopside.imports.limits import MAX_LEADING_ROW_COUNT, check_row_count
-from stoopside.imports.tables import Table, build_table, score_header
+from stoopside.imports.tables import Table, build_table, count_leading_rows, score_header
 
 # The comma is last, so that it loses a tie that decimal commas cause.
 DELIMITERS = "\t;|,"
@@ -16,7 +16,8 @@ SAMPLE_LENGTH = 65_536
 def read_delimited_text(text: str) -> Table:
     delimiter = max(DELIMITERS, key=lambda delimiter: _score_delimiter(text, delimiter))
     # Counting is several times faster than parsing, so an oversized file is refused early.
-    check_row_count(sum(map(any, _read_grid(text, delimiter))) - MAX_LEADING_ROW_COUNT)
+    leading_row_count = count_leading_rows(_read_grid(text, delimiter))
+    check_row_count(sum(map(any, _read_grid(text, delimiter))) - leading_row_count)
     return build_table(_read_grid(text, delimiter))
 
 

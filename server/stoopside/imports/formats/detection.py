@@ -22,4 +22,6 @@ def read_table(content: bytes) -> Table:
     if decoded is None or "\0" in str(decoded):
         raise AddressFileError("This file can't be read. Save it as CSV (UTF-8), XLSX or GeoJSON.")
     text = str(decoded)
-    return read_geojson(text) if JSON_START.match(text) else read_delimited_text(text)
+    table = read_geojson(text) if JSON_START.match(text) else read_delimited_text(text)
+    table.is_encoding_guessed = not decoded.encoding.startswith("utf")
+    return table

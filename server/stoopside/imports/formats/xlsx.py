@@ -10,7 +10,14 @@ from openpyxl import Workbook, load_workbook
 from stoopside.body_limit import MEGABYTE
 from stoopside.imports.errors import AddressFileError
 from stoopside.imports.limits import MAX_LEADING_ROW_COUNT, MAX_UNPACKED_SIZE, check_row_count
-from stoopside.imports.tables import Row, Table, build_table, format_cell, score_header
+from stoopside.imports.tables import (
+    Row,
+    Table,
+    build_table,
+    count_leading_rows,
+    format_cell,
+    score_header,
+)
 
 EXCEL_ROW_LIMIT = 1_048_576
 # openpyxl has no error type of its own for a damaged file. XML errors are SyntaxErrors.
@@ -31,7 +38,9 @@ WORKBOOK_ERRORS = (
 def read_workbook(content: bytes) -> Table:
     """Read the sheet with the most known headers, or else the first one that has most rows."""
     with _report_damage():
-        _check_size(ZipFile(io.BytesIO(content)))
+        archive = ZipFile(io.BytesIO(content))
+        _check_size(archive)
+        row_count = _count_rows(archive)
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
     samples = {
         sheet.title: list(
@@ -43,6 +52,7 @@ def read_workbook(content: bytes) -> Table:
     if not samples:
         return build_table([])
     title = max(samples, key=lambda name: (score_header(samples[name]), len(samples[name])))
+    check_row_count(row_count - count_leading_rows(_read_grid(workbook, title)))
     table = build_table(_read_grid(workbook, title))
     return Table(
         table.column_names,
@@ -58,10 +68,12 @@ def _check_size(archive: ZipFile) -> None:
             f"This workbook unpacks to more than {MAX_UNPACKED_SIZE // MEGABYTE} MB. "
             "Save a smaller part of it, or save it as CSV."
         )
-    # Parsing half a million rows only to refuse them would take most of a minute.
-    for name in archive.namelist():
-        if name.startswith("xl/worksheets/"):
-            check_row_count(archive.read(name).count(b"</row>") - MAX_LEADING_ROW_COUNT)
+
+
+def _count_rows(archive: ZipFile) -> int:
+    """Count the longest sheet's rows. Parsing half a million would take most of a minute."""
+    names = [name for name in archive.namelist() if name.startswith("xl/worksheets/")]
+    return max((archive.read(name).count(b"</row>") for name in names), default=0)
 
 
 def _read_grid(workbook: Workbook, title: str) -> Iterator[list[str]]:
