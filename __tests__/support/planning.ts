@@ -28,6 +28,8 @@ export async function startImport(lines) {
   await phone.pressButton('Organizer tools');
   await phone.pressButton(/^Campaigns/);
   await phone.pressButton(/^Warm Homes/);
+  await phone.pressButton('See it as a volunteer');
+  await phone.pressButton('More options');
   await phone.pressButton('Import buildings');
   await phone.pressButton('Choose a file');
   const readCampaign = async () => (await organizer.api.get(`/campaigns/${campaign.id}`)).data;

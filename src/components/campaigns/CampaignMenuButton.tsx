@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,13 @@ import { useIsOrganizer } from '../../hooks/profile/useProfile';
 import { type MenuAction, useActionMenu } from '../../hooks/useChoiceSheet';
 import type { Campaign } from '../../services/api/campaigns';
 import { IconButton } from '../ui/IconButton';
+
+const ORGANIZER_LINKS = [
+  { screen: 'ManageCampaign', icon: Wrench, label: 'manageCampaign.title' },
+  { screen: 'Results', icon: ChartColumn, label: 'results.title' },
+  { screen: 'ImportBuildings', icon: FileSpreadsheet, label: 'manageCampaign.import' },
+  { screen: 'SplitTeams', icon: Users, label: 'manageCampaign.split' },
+] as const;
 
 export function CampaignMenuButton({ campaign }: { campaign: Campaign }): ReactElement | null {
   const { t } = useTranslation();
@@ -32,22 +41,11 @@ export function CampaignMenuButton({ campaign }: { campaign: Campaign }): ReactE
     }
   }
 
-  const actions: MenuAction[] = [];
-  if (isOrganizer) {
-    const params = { campaignId: campaign.id };
-    actions.push(
-      {
-        label: t('manageCampaign.title'),
-        icon: Wrench,
-        onPress: () => navigation.navigate('ManageCampaign', params),
-      },
-      {
-        label: t('results.title'),
-        icon: ChartColumn,
-        onPress: () => navigation.navigate('Results', params),
-      },
-    );
-  }
+  const actions: MenuAction[] = (isOrganizer ? ORGANIZER_LINKS : []).map(link => ({
+    label: t(link.label),
+    icon: link.icon,
+    onPress: () => navigation.navigate(link.screen, { campaignId: campaign.id }),
+  }));
   if (campaign.isSignedUp) {
     actions.push({
       label: t('campaigns.withdraw'),
