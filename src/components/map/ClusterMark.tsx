@@ -25,38 +25,43 @@ export const ClusterMark = memo(({ count, started, done }: Props): ReactElement 
     { color: colors.statusDone, share: done / count },
   ];
   return (
-    <View>
-      <Svg width={CLUSTER_SIZE} height={CLUSTER_SIZE}>
-        <Circle
-          cx={CENTER}
-          cy={CENTER}
-          r={CENTER - 1}
-          fill={colors.surface}
-          stroke={colors.shadow}
-        />
-        {arcs.map(({ color, share }) => (
+    <View style={styles.mark}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={CLUSTER_SIZE} height={CLUSTER_SIZE}>
           <Circle
-            key={color}
             cx={CENTER}
             cy={CENTER}
-            r={RING_RADIUS}
-            fill="none"
-            stroke={color}
-            strokeWidth={4}
-            strokeDasharray={[share * RING_LENGTH, RING_LENGTH]}
-            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+            r={CENTER - 1}
+            fill={colors.surface}
+            stroke={colors.shadow}
           />
-        ))}
-      </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.count]}>
-        <Text variant="chip" allowFontScaling={false}>
-          {count < 1000 ? count : `${Math.round(count / 1000)}k`}
-        </Text>
+          {arcs.map(({ color, share }) => (
+            <Circle
+              key={color}
+              cx={CENTER}
+              cy={CENTER}
+              r={RING_RADIUS}
+              fill="none"
+              stroke={color}
+              strokeWidth={4}
+              strokeDasharray={[share * RING_LENGTH, RING_LENGTH]}
+              transform={`rotate(-90 ${CENTER} ${CENTER})`}
+            />
+          ))}
+        </Svg>
       </View>
+      <Text variant="chip" allowFontScaling={false}>
+        {count < 1000 ? count : `${Math.round(count / 1000)}k`}
+      </Text>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  count: { alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    width: CLUSTER_SIZE,
+    height: CLUSTER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

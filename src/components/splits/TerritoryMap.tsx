@@ -12,7 +12,7 @@ import { TeamAvatar } from '../ui/Avatar';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-const LABEL_SIZE = 24;
+const LABEL_SIZE = 26;
 /** More labels than this would hide the outlines. They appear as the user zooms in. */
 const MAX_LABEL_COUNT = 60;
 

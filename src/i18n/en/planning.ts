@@ -2,7 +2,7 @@ export const planningStrings = {
   imports: {
     introTitle: 'Start from an address file',
     introMessage:
-      "Use a CSV, XLSX or GeoJSON file of up to {{megabytes}} MB with addresses and their coordinates. Your city's open data site, OpenAddresses and OpenStreetMap have them. You'll see a preview before anything is saved.",
+      "Use a CSV, XLSX or GeoJSON file of up to {{megabytes}}\u00A0MB with addresses and their coordinates. Your city's open data site, OpenAddresses and OpenStreetMap have them. You'll see a preview before anything is saved.",
     chooseFile: 'Choose a file',
     tooLarge: 'That file is over {{megabytes}} MB. Save a smaller part of it.',
     change: 'Change',
