@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#A5A6FF</color>
+</resources>
