@@ -15,15 +15,23 @@ export async function fetchDownload(
   return response;
 }
 
+function checkContentType(response: Response, mimeType: string): void {
+  const contentType = response.headers.get('content-type');
+  if (!contentType?.startsWith(mimeType)) {
+    throw new Error(`download failed: contentType=${contentType}, mimeType=${mimeType}`);
+  }
+}
+
 export class FakeFiles implements Files {
   readonly cachedFiles = new Map<string, ArrayBuffer>();
   readonly exportedTexts = new Map<string, string>();
 
   constructor(private readonly store: DeviceStore) {}
 
-  async cacheFile(download: Download): Promise<string> {
+  async cacheFile(download: Download, mimeType: string): Promise<string> {
     if (!this.cachedFiles.has(download.fileName)) {
       const response = await fetchDownload(this.store, download);
+      checkContentType(response, mimeType);
       this.cachedFiles.set(download.fileName, await response.arrayBuffer());
     }
     return `file:///cache/${download.fileName}`;
@@ -33,8 +41,9 @@ export class FakeFiles implements Files {
     this.cachedFiles.clear();
   }
 
-  async exportFile(download: Download): Promise<boolean> {
+  async exportFile(download: Download, mimeType: string): Promise<boolean> {
     const response = await fetchDownload(this.store, download);
+    checkContentType(response, mimeType);
     this.exportedTexts.set(download.fileName, await response.text());
     recordActivity(this.store, `Saved ${download.fileName}`);
     return true;

@@ -98,9 +98,10 @@ export interface Download {
   fileName: string;
 }
 
+/** A download rejects unless the response's content type is `mimeType`. */
 export interface Files {
   /** Returns the local URI of `fileName`, downloading it only if it is not cached. */
-  cacheFile(download: Download): Promise<string>;
+  cacheFile(download: Download, mimeType: string): Promise<string>;
   clearCache(): Promise<void>;
   /** Downloads a file and lets the user choose where to save it. False when they cancel. */
   exportFile(download: Download, mimeType: string): Promise<boolean>;

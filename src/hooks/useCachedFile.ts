@@ -8,6 +8,7 @@ type FileKind = Schemas['FileKind'];
 
 /** iOS picks the decoder of a local file by its extension. The server stores images as JPEG. */
 const EXTENSIONS: Record<FileKind, string> = { image: 'jpg', pdf: 'pdf' };
+const MIME_TYPES: Record<FileKind, string> = { image: 'image/jpeg', pdf: 'application/pdf' };
 
 /** The query for the local URI of an uploaded file. Prefetch it to have the file offline. */
 export function buildCachedFileQuery(
@@ -21,7 +22,8 @@ export function buildCachedFileQuery(
     queryKey: ['files', fileUrl],
     async queryFn() {
       try {
-        return await device.files.cacheFile(account.buildDownload(fileUrl, fileName));
+        const download = account.buildDownload(fileUrl, fileName);
+        return await device.files.cacheFile(download, MIME_TYPES[kind]);
       } catch (error) {
         const { hasNetwork } = connectivityStore.getState();
         throw hasNetwork ? error : new OfflineError(`cannot download fileUrl=${fileUrl}`);

@@ -11,6 +11,7 @@ function openAndroidDialog(mode: 'date' | 'time', value: Date): Promise<Date | n
       value,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     }),
   );
 }

@@ -47,6 +47,8 @@ export function NativeMapView({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      // Otherwise a tap on a shop or a park does not reach onPress on Android.
+      poiClickEnabled={false}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') {
           onPress?.(toPoint(nativeEvent.coordinate));

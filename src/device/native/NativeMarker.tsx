@@ -1,31 +1,28 @@
-import { memo, type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import type { MapMarker } from '../componentProps';
 import { toLatLng, toPoint } from './mapCoordinates';
 
+/** Google Maps anchors a marker at its bottom edge by default. Apple Maps centres it. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const VIEW_TRACKING_DURATION_MS = 500;
 
 export const NativeMarker = memo(({ marker }: { marker: MapMarker }): ReactElement => {
-  // Tracking redraws the bitmap on every frame, so it runs only briefly after the view changes.
-  const [drawnViewKey, setDrawnViewKey] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawnViewKey(marker.viewKey), VIEW_TRACKING_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [marker.viewKey]);
-
+  const size = { width: marker.size, height: marker.size };
   return (
     <Marker
       accessibilityLabel={marker.label}
       coordinate={toLatLng(marker.point)}
       anchor={CENTER_ANCHOR}
-      tracksViewChanges={drawnViewKey !== marker.viewKey}
       draggable={Boolean(marker.onDragEnd)}
       stopPropagation
       onPress={marker.onPress}
       onDragEnd={event => marker.onDragEnd?.(toPoint(event.nativeEvent.coordinate))}
     >
-      {marker.view}
+      {/* Android redraws the bitmap when this child is replaced, not when its colours change. */}
+      <View key={marker.viewKey} collapsable={false} style={size}>
+        {marker.view}
+      </View>
     </Marker>
   );
 });

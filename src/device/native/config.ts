@@ -5,8 +5,8 @@ const DEBUG_API_URL = 'http://localhost:8000';
 
 export function getApiUrl(): string {
   const apiUrl = Config.API_URL || (__DEV__ ? DEBUG_API_URL : '');
-  if (!apiUrl) {
-    throw new Error('API_URL is not set in .env');
+  if (!__DEV__ && !apiUrl.startsWith('https://')) {
+    throw new Error(`a release build needs an https:// API_URL in .env, got API_URL='${apiUrl}'`);
   }
   return apiUrl.replace(/\/+$/, '');
 }

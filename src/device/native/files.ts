@@ -1,41 +1,42 @@
 import { saveDocuments } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
 import type { Download, Files } from '../DeviceServices';
+import { cancelDownloads, deleteIfExists, downloadFile } from './download';
 import { isCancellation } from './pickers';
 
 const CACHE_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/files`;
 
-/** Downloads to a temporary path first, so that `path` never holds a partial or wrong body. */
-async function downloadToPath({ url, headers }: Download, path: string): Promise<void> {
-  const response = await BlobUtil.config({ path: `${path}.part` }).fetch('GET', url, headers);
-  const { status } = response.info();
-  if (status !== 200) {
-    await BlobUtil.fs.unlink(response.path());
-    throw new Error(`download failed: status=${status}`);
-  }
-  await BlobUtil.fs.mv(response.path(), path);
-}
+/** By file name. Concurrent downloads of one file would write to the same temporary path. */
+const pendingUris = new Map<string, Promise<string>>();
 
-async function deleteIfExists(path: string): Promise<void> {
-  if (await BlobUtil.fs.exists(path)) {
-    await BlobUtil.fs.unlink(path);
+async function downloadIfMissing(download: Download, mimeType: string): Promise<string> {
+  const path = `${CACHE_DIRECTORY}/${download.fileName}`;
+  if (!(await BlobUtil.fs.exists(path))) {
+    await downloadFile(download, mimeType, path);
   }
+  return `file://${path}`;
 }
 
 export const files: Files = {
-  async cacheFile(download) {
-    const path = `${CACHE_DIRECTORY}/${download.fileName}`;
-    if (!(await BlobUtil.fs.exists(path))) {
-      await downloadToPath(download, path);
-    }
-    return `file://${path}`;
+  cacheFile(download, mimeType) {
+    const { fileName } = download;
+    const pendingUri =
+      pendingUris.get(fileName) ??
+      downloadIfMissing(download, mimeType).finally(() => pendingUris.delete(fileName));
+    pendingUris.set(fileName, pendingUri);
+    return pendingUri;
   },
-  clearCache: () => deleteIfExists(CACHE_DIRECTORY),
+  async clearCache() {
+    cancelDownloads();
+    // A download that finished after the deletion would leave a file for the next account.
+    await Promise.allSettled([...pendingUris.values()]);
+    await deleteIfExists(CACHE_DIRECTORY);
+  },
   async exportFile(download, mimeType) {
     const { fileName } = download;
     const path = `${CACHE_DIRECTORY}/${fileName}`;
     try {
-      await downloadToPath(download, path);
+      await downloadFile(download, mimeType, path);
       const sourceUri = `file://${CACHE_DIRECTORY}/${encodeURIComponent(fileName)}`;
       const [result] = await saveDocuments({
         sourceUris: [sourceUri],

@@ -7,6 +7,8 @@ const POSITION_OPTIONS = {
   timeout: 10_000,
   maximumAge: 5 * 60_000,
   showLocationDialog: false,
+  // Otherwise Android fails at once when only GPS, not Google's location accuracy, is turned on.
+  forceRequestLocation: true,
 };
 
 export const geolocation: Geolocation = {

@@ -1,26 +1,23 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
-  type Event,
-  EventType,
   type Notification,
   type NotificationSettings,
   TriggerType,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { themes } from '../../constants/theme';
 import { t } from '../../i18n';
 import type { LocalNotification, Notifications } from '../DeviceServices';
+import { resetTap, subscribeToTaps } from './notificationTaps';
 
-const tapListeners = new Set<(data: Record<string, unknown>) => void>();
-
-function handleEvent({ type, detail }: Event): void {
-  if (type === EventType.PRESS) {
-    tapListeners.forEach(listener => listener(detail.notification?.data ?? {}));
-  }
+/** On Android, notifee parses a notification's text as HTML. */
+function encodeText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
+    : text;
 }
-
-// notifee requires the background handler to be registered as the bundle loads.
-notifee.onBackgroundEvent(async event => handleEvent(event));
 
 function isAuthorized(settings: NotificationSettings): boolean {
   return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -32,13 +29,18 @@ async function buildNotification(notification: LocalNotification): Promise<Notif
     name: t('common.notificationChannel'),
     importance: AndroidImportance.HIGH,
   });
+  const body = encodeText(notification.body);
   return {
     ...notification,
+    title: encodeText(notification.title),
+    body,
     android: {
       channelId,
       smallIcon: 'ic_notification',
       color: themes.light.colors.blue,
       pressAction: { id: 'default' },
+      // Without this style the body is cut to one line. The style rejects an empty text.
+      style: body ? { type: AndroidStyle.BIGTEXT, text: body } : undefined,
     },
     ios: { sound: 'default' },
   };
@@ -48,10 +50,12 @@ export const notifications: Notifications = {
   hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
   requestPermission: async () => isAuthorized(await notifee.requestPermission()),
   async showNotification(notification) {
+    resetTap(notification.id);
     await notifee.displayNotification(await buildNotification(notification));
   },
   // Without `alarmManager` the trigger is inexact, and needs no exact-alarm permission.
   async scheduleNotification(notification, fireAt) {
+    resetTap(notification.id);
     await notifee.createTriggerNotification(await buildNotification(notification), {
       type: TriggerType.TIMESTAMP,
       timestamp: fireAt.getTime(),
@@ -60,15 +64,5 @@ export const notifications: Notifications = {
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   cancelNotification: id => notifee.cancelNotification(id),
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
-  subscribeToTaps(listener) {
-    tapListeners.add(listener);
-    notifee
-      .getInitialNotification()
-      .then(initial => initial && listener(initial.notification.data ?? {}));
-    const unsubscribe = notifee.onForegroundEvent(handleEvent);
-    return () => {
-      tapListeners.delete(listener);
-      unsubscribe();
-    };
-  },
+  subscribeToTaps,
 };
