@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import { useOverlays } from '../contexts/RuntimeContext';
 import type { Choice } from '../store/Overlays';
 
@@ -21,6 +22,7 @@ export function useChoiceSheet(): AskChoice {
         resolvePromise(choiceIndex === null ? undefined : choices[choiceIndex]?.value);
       };
       store.setState({ sheet: { title, choices, resolve } });
+      Keyboard.dismiss();
       navigation.navigate('ChoiceSheet', { isLongList: choices.length > MAX_SHORT_LIST_LENGTH });
     });
 }

@@ -2,18 +2,20 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StatusBar, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { AccountProvider } from '../contexts/AccountContext';
 import { useRuntime } from '../contexts/RuntimeContext';
-import { useTheme } from '../contexts/ThemeContext';
+import { createStyles, useTheme } from '../contexts/ThemeContext';
 import { usePendingLink } from './deepLinks';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
-export function RootNavigator(): ReactElement | null {
+export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const runtime = useRuntime();
   const { status, account } = useStore(runtime.sessionStore);
   const pendingLink = usePendingLink();
@@ -29,7 +31,7 @@ export function RootNavigator(): ReactElement | null {
 
   // The native launch background stays visible until the stored appearance is known.
   if (status === 'restoring') {
-    return null;
+    return <StatusBar barStyle="light-content" />;
   }
   if (status === 'failed') {
     return (
@@ -44,14 +46,21 @@ export function RootNavigator(): ReactElement | null {
     );
   }
   return (
-    <NavigationContainer key={account?.userId} theme={navigationTheme}>
-      {account ? (
-        <AccountProvider account={account}>
-          <SignedInNavigator pendingLink={pendingLink} />
-        </AccountProvider>
-      ) : (
-        <SignedOutNavigator />
-      )}
-    </NavigationContainer>
+    <View style={styles.root}>
+      <NavigationContainer key={account?.userId} theme={navigationTheme}>
+        {account ? (
+          <AccountProvider account={account}>
+            <SignedInNavigator pendingLink={pendingLink} />
+          </AccountProvider>
+        ) : (
+          <SignedOutNavigator />
+        )}
+      </NavigationContainer>
+    </View>
   );
 }
+
+const useStyles = createStyles(colors => ({
+  // Covers the native launch background, which would show through during screen transitions.
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -31,7 +31,8 @@ export function SignedInNavigator({
     );
   }
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // From iOS 26 a swipe anywhere goes back by default, which competes with panning a map or image.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {feedRoutes}
       {campaignRoutes}

@@ -6,7 +6,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { radii, spacing } from '../constants/theme';
@@ -20,6 +20,9 @@ const TABS = [
   { name: 'Actions', Icon: Megaphone },
   { name: 'Profile', Icon: UserRound },
 ] as const;
+
+/** Android draws boxShadow from API level 28. */
+const HAS_BOX_SHADOW = Platform.OS !== 'android' || Platform.Version >= 28;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +74,8 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     borderTopLeftRadius: radii.tabBar,
     borderTopRightRadius: radii.tabBar,
+    borderTopWidth: HAS_BOX_SHADOW ? 0 : 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 -2px 10px ${colors.shadow}`,
   },

@@ -23,14 +23,15 @@ export function ChoiceSheetScreen({ navigation, route }: ScreenProps<'ChoiceShee
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { store } = useOverlays();
+  const overlays = useOverlays();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const maxHeight = useWindowDimensions().height * 0.9;
-  const [sheet] = useState(() => store.getState().sheet);
+  const [sheet] = useState(() => overlays.store.getState().sheet);
   const [search, setSearch] = useState('');
   const chosenIndex = useRef<number | null>(null);
   // Resolved on unmount, so that a swipe or the back button also answers the caller.
   useEffect(() => () => sheet?.resolve(chosenIndex.current), [sheet]);
+  useEffect(() => overlays.trackPresentedSheet(), [overlays]);
   const choices = sheet?.choices.map((choice, index) => ({ ...choice, index }));
 
   function selectChoice(index: number): void {
@@ -46,6 +47,7 @@ export function ChoiceSheetScreen({ navigation, route }: ScreenProps<'ChoiceShee
       contentContainerStyle={[styles.content, { paddingBottom }]}
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
       data={choices?.filter(choice => matchesSearch(choice.label, search))}
       keyExtractor={choice => String(choice.index)}

@@ -4,7 +4,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import { type ReactElement, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as z from 'zod/mini';
 import { LegalConsent } from '../components/auth/LegalConsent';
 import { WelcomeArt } from '../components/auth/WelcomeArt';
@@ -15,6 +16,7 @@ import { Logo } from '../components/ui/Logo';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { spacing } from '../constants/theme';
+import { createStyles } from '../contexts/ThemeContext';
 import { useSignIn } from '../hooks/auth/useSignIn';
 import { describeError } from '../i18n/describeError';
 import type { ScreenProps } from '../navigation/stack';
@@ -24,6 +26,8 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const statusBarHeight = useSafeAreaInsets().top;
   const { sendCode } = useSignIn();
   const isFocused = useIsFocused();
   const sloganVariant = useWindowDimensions().width < 380 ? 'headline' : 'display';
@@ -38,6 +42,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   });
 
   const submitForm = handleSubmit(async ({ email }) => {
+    // KeyboardAvoidingView on the next screen ignores a keyboard that is already open.
+    Keyboard.dismiss();
     try {
       navigation.navigate('CodeEntry', { email, resendAt: await sendCode(email) });
     } catch (error) {
@@ -51,6 +57,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   return (
     <Screen>
       {isFocused && <StatusBar barStyle="light-content" />}
+      <View style={[styles.statusBarBackground, { height: statusBarHeight }]} />
       <ScrollView
         ref={scrollRef}
         bounces={false}
@@ -93,7 +100,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
+  // Keeps the light status bar legible when the artwork scrolls away.
+  statusBarBackground: { backgroundColor: colors.blue },
   content: { flexGrow: 1 },
   form: { padding: spacing.xl, paddingBottom: 0 },
-});
+}));

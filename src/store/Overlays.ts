@@ -3,6 +3,9 @@ import type { IconComponent } from '../constants/icon';
 import type { Tone } from '../constants/theme';
 import { describeError } from '../i18n/describeError';
 
+/** react-native-screens emits no event when the dismissal of an unmounted sheet ends. */
+const SHEET_DISMISSAL_DURATION_MS = 500;
+
 export interface ConfirmOptions {
   title: string;
   message: string;
@@ -30,6 +33,8 @@ interface OverlayState {
     choices: Choice<unknown>[];
     resolve: (choiceIndex: number | null) => void;
   } | null;
+  /** Includes sheets that are still animating out. */
+  presentedSheetCount: number;
 }
 
 /** The toast, dialog and sheet that are open. */
@@ -38,6 +43,7 @@ export class Overlays {
     toast: null,
     confirmation: null,
     sheet: null,
+    presentedSheetCount: 0,
   }));
 
   showToast(message: string, tone: ToastTone = 'success'): void {
@@ -46,6 +52,16 @@ export class Overlays {
 
   showError(error: unknown): void {
     this.showToast(describeError(error), 'danger');
+  }
+
+  /** Counts a native sheet as presented. Call the returned function when its dismissal starts. */
+  trackPresentedSheet(): () => void {
+    const changeCount = (delta: number): void =>
+      this.store.setState(state => ({ presentedSheetCount: state.presentedSheetCount + delta }));
+    changeCount(1);
+    return () => {
+      setTimeout(() => changeCount(-1), SHEET_DISMISSAL_DURATION_MS);
+    };
   }
 
   askConfirmation(options: ConfirmOptions): Promise<boolean> {

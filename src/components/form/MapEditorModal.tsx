@@ -30,7 +30,14 @@ export function MapEditorModal({
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      animationType="fade"
+      // On iOS, fullScreen detaches the root view, which measures the safe area insets.
+      presentationStyle="overFullScreen"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <Screen header={<Header title={title} onBack={onClose} />}>
         <MapFrame label={t('place.mapLabel')} isInteractive style={styles.map} {...mapProps}>
           <Card style={styles.hint}>

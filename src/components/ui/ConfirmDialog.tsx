@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { useStore } from 'zustand';
 import { radii, spacing } from '../../constants/theme';
@@ -17,7 +17,15 @@ export function ConfirmDialog(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * 0.8;
-  const confirmation = useStore(useOverlays().store, state => state.confirmation);
+  // iOS drops the presentation of a dialog while a sheet is presented, and never retries it.
+  const confirmation = useStore(useOverlays().store, state =>
+    state.presentedSheetCount === 0 ? state.confirmation : null,
+  );
+  useEffect(() => {
+    if (confirmation) {
+      Keyboard.dismiss();
+    }
+  }, [confirmation]);
   if (!confirmation) {
     return null;
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 
 /** The scrolling content of a screen, inside the gutter. Long lists use List. */
 export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
@@ -8,6 +9,7 @@ export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps)
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...useScrollToFocusedInput()}
       {...props}
     />
   );

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { HEADER_HEIGHT, radii, spacing } from '../../constants/theme';
 import { useOverlays } from '../../contexts/RuntimeContext';
@@ -10,6 +11,17 @@ import { createStyles } from '../../contexts/ThemeContext';
 import { NoticeRow } from './NoticeRow';
 
 const DURATIONS_MS = { success: 2500, warning: 6000, danger: 6000 };
+
+/** iOS presents sheets and modals above the root view, where they would cover the toast. */
+function TopLayer({ children }: { children: ReactElement }): ReactElement {
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  ) : (
+    children
+  );
+}
 
 export function Toast(): ReactElement | null {
   const styles = useStyles();
@@ -27,13 +39,15 @@ export function Toast(): ReactElement | null {
 
   return (
     toast && (
-      <View accessible role="alert" style={[styles.toast, { top }]}>
-        <NoticeRow
-          message={toast.message}
-          tone={toast.tone}
-          icon={toast.tone === 'success' ? CircleCheck : CircleAlert}
-        />
-      </View>
+      <TopLayer>
+        <View accessible role="alert" style={[styles.toast, { top }]}>
+          <NoticeRow
+            message={toast.message}
+            tone={toast.tone}
+            icon={toast.tone === 'success' ? CircleCheck : CircleAlert}
+          />
+        </View>
+      </TopLayer>
     )
   );
 }
