@@ -1,3 +1,4 @@
+import { StackActions, useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
@@ -32,6 +33,14 @@ export function ChoiceSheetScreen({ navigation, route }: ScreenProps<'ChoiceShee
   // Resolved on unmount, so that a swipe or the back button also answers the caller.
   useEffect(() => () => sheet?.resolve(chosenIndex.current), [sheet]);
   useEffect(() => overlays.trackPresentedSheet(), [overlays]);
+  // A link or a notification can push a screen. Left beneath it, the sheet would block its dialogs.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) {
+      const target = navigation.getState().key;
+      navigation.dispatch({ ...StackActions.pop(), source: route.key, target });
+    }
+  }, [isFocused, navigation, route.key]);
   const choices = sheet?.choices.map((choice, index) => ({ ...choice, index }));
 
   function selectChoice(index: number): void {
