@@ -56,6 +56,12 @@ def test_line_delimited_geojson_numbers_its_features():
     assert (skipped_row.row_number, skipped_row.reason) == (2, "no_coordinates")
 
 
+def test_utf_8_with_many_symbols_is_not_read_as_a_code_page():
+    rows = [f"MAIN STREET,{number},40.8,\N{MINUS SIGN}73.95,4" for number in range(30)]
+
+    assert parse_file(build_csv(*rows)).report.building_count == 30
+
+
 def test_guessed_encoding_is_reported_with_a_name_to_check():
     assert parse_file(CLEAN_TEXT.encode("cp1252")).report.guessed_spelling == "Allée des Cités"
 

@@ -18,7 +18,9 @@ def read_table(content: bytes) -> Table:
     """Choose the format by content, because phones often report no file name or type."""
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook(content)
-    decoded = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    # Bytes are not valid UTF-8 by chance, although a code page can score better on symbols.
+    decoded = next((match for match in matches if match.encoding == "utf_8"), matches.best())
     if decoded is None or "\0" in str(decoded):
         raise AddressFileError("This file can't be read. Save it as CSV (UTF-8), XLSX or GeoJSON.")
     text = str(decoded)
