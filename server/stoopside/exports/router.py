@@ -1,9 +1,8 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
-from stoopside.auth.dependencies import ORGANIZER_ONLY, CurrentUser
+from stoopside.auth.dependencies import ORGANIZER_ONLY
 from stoopside.campaigns.dependencies import VisibleCampaign
 from stoopside.database import DatabaseSession
 from stoopside.events.models import Event
@@ -11,22 +10,20 @@ from stoopside.exports import queries
 from stoopside.exports.csv_files import CsvResponse, build_csv_response
 from stoopside.orm import get_record
 from stoopside.petitions.models import Petition
+from stoopside.results.dependencies import AuthorizedTeamId
 from stoopside.settings import AppSettings
-from stoopside.teams.permissions import require_lead
 
 router = APIRouter(tags=["exports"], default_response_class=CsvResponse)
 
 
 @router.get("/campaigns/{campaign_id}/buildings.csv")
 async def export_buildings(
+    team_id: AuthorizedTeamId,
     campaign: VisibleCampaign,
     session: DatabaseSession,
-    user: CurrentUser,
     settings: AppSettings,
-    team_id: Annotated[UUID | None, Query(alias="teamId")] = None,
 ) -> CsvResponse:
     """Export the campaign's buildings, for organizers, or one team's, also for its leads."""
-    await require_lead(session, user, team_id)
     result = await session.execute(queries.select_buildings(campaign.id, team_id))
     return build_csv_response(result, "buildings.csv", settings.time_zone)
 
