@@ -28,6 +28,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   use: {

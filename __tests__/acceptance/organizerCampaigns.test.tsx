@@ -148,3 +148,14 @@ it('appoints a lead', async () => {
 
   expect(await phone.findByLabelText('Maya Brooks, Team 1, Lead')).toBeOnTheScreen();
 });
+
+it("merges a street that is given another street's name", async () => {
+  const { organizer, team } = await createCanvass();
+  await createBuilding(organizer, team, 150, { streetName: 'W 120 St' });
+  const phone = await launchCampaignTools(organizer, 'Streets', /^W 120 St/);
+
+  await phone.enterText('Street name', 'West 120 Street');
+  await saveForm(phone);
+
+  expect(await phone.findByLabelText('West 120 Street, 0 of 30 doors')).toBeOnTheScreen();
+});

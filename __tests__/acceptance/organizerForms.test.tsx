@@ -1,4 +1,5 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
+import { ONE_PIXEL_PNG } from '../support/files';
 import {
   enterFields,
   launchOrganizerTools,
@@ -9,10 +10,6 @@ import {
 import { launchApp } from '../support/phone';
 import { createAccount, createOrganizer } from '../support/server';
 
-const ONE_PIXEL_PNG = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGNgYPgPAAEDAQAIicLsAAAAAElFTkSuQmCC',
-  'base64',
-);
 const PETITION = { title: 'Keep the heat on', body: 'All winter.', goal: 500 };
 const EVENT_FIELDS = {
   Title: 'Rally',

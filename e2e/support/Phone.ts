@@ -34,6 +34,10 @@ export class Phone {
     return this.getLabel(label).fill(text);
   }
 
+  tapMap(x, y) {
+    return this.page.locator('.leaflet-container').last().click({ position: { x, y } });
+  }
+
   setDeviceState(state) {
     return this.page.evaluate(changes => window.previewDevice.store.setState(changes), state);
   }

@@ -136,6 +136,7 @@ export const organizerStrings = {
       edit: 'Edit event',
       create: 'Create event',
       place: 'Place',
+      export: 'Export attendees ({{count, number}})',
       featured: 'Featured',
       featuredHint: 'Pinned on top of For You',
       cancelled: 'Cancelled',
@@ -151,6 +152,7 @@ export const organizerStrings = {
       new: 'New petition',
       edit: 'Edit petition',
       create: 'Create petition',
+      export: 'Export signers ({{count, number}})',
       goal: 'Signature goal',
       hasDeadline: 'Closing date',
       hasDeadlineHint: 'Signing stops then',
@@ -226,7 +228,6 @@ export const organizerStrings = {
     split: 'Split into teams',
     records: 'Records',
     run: 'Run',
-    results: 'Results',
     closedLogsTitle_one: '1 log arrived while it was closed',
     closedLogsTitle_other: '{{count, number}} logs arrived while it was closed',
     closedLogsMessage:

@@ -16,8 +16,10 @@ import { PetitionFormScreen } from '../../screens/organizer/PetitionFormScreen';
 import { PetitionListScreen } from '../../screens/organizer/PetitionListScreen';
 import { PostFormScreen } from '../../screens/organizer/PostFormScreen';
 import { PostListScreen } from '../../screens/organizer/PostListScreen';
+import { RenameStreetScreen } from '../../screens/organizer/RenameStreetScreen';
 import { StreetActionFormScreen } from '../../screens/organizer/StreetActionFormScreen';
 import { StreetActionListScreen } from '../../screens/organizer/StreetActionListScreen';
+import { StreetListScreen } from '../../screens/organizer/StreetListScreen';
 import { TeamFormScreen } from '../../screens/organizer/TeamFormScreen';
 import { TeamListScreen } from '../../screens/organizer/TeamListScreen';
 import { VolunteersScreen } from '../../screens/organizer/VolunteersScreen';
@@ -39,6 +41,8 @@ export type OrganizerParams = {
   BuildingList: CampaignScope;
   BuildingForm: CampaignScope & FormParams & { createdTeamId?: string };
   AssignBuildings: CampaignScope;
+  StreetList: CampaignScope;
+  RenameStreet: { streetId: string; name: string };
   MaterialList: CampaignScope;
   MaterialForm: CampaignScope & FormParams;
   PostList: undefined;
@@ -66,6 +70,8 @@ export const organizerRoutes = (
     <Stack.Screen name="BuildingList" component={BuildingListScreen} />
     <Stack.Screen name="BuildingForm" component={BuildingFormScreen} />
     <Stack.Screen name="AssignBuildings" component={AssignBuildingsScreen} />
+    <Stack.Screen name="StreetList" component={StreetListScreen} />
+    <Stack.Screen name="RenameStreet" component={RenameStreetScreen} />
     <Stack.Screen name="MaterialList" component={MaterialListScreen} />
     <Stack.Screen name="MaterialForm" component={MaterialFormScreen} />
     <Stack.Screen name="PostList" component={PostListScreen} />

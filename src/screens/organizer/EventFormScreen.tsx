@@ -5,6 +5,7 @@ import { FormDateField } from '../../components/form/FormDateField';
 import { FormPlaceField } from '../../components/form/FormPlaceField';
 import { FormSwitchRow } from '../../components/form/FormSwitchRow';
 import { FormTextField } from '../../components/form/FormTextField';
+import { AttendeesExportButton } from '../../components/organizer/ExportButtons';
 import type { RecordDefinition } from '../../components/organizer/RecordDefinition';
 import { RecordFormScreen } from '../../components/organizer/RecordFormScreen';
 import { RowGroup } from '../../components/ui/Card';
@@ -62,6 +63,7 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactEleme
     <RecordFormScreen definition={definition} recordId={route.params.id}>
       {({ control, getValues, setValue }, event) => (
         <>
+          {event && <AttendeesExportButton event={event} />}
           <FormTextField control={control} name="title" label={t('organizer.fields.title')} />
           <FormDateField
             control={control}

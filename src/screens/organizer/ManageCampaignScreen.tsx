@@ -1,7 +1,10 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Eye from 'lucide-react-native/icons/eye';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Split from 'lucide-react-native/icons/split';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,11 +26,16 @@ import type { ScreenProps } from '../../navigation/stack';
 const SECTIONS = [
   {
     title: 'manageCampaign.setUp',
-    links: [{ screen: 'AssignBuildings', icon: ListChecks, label: 'assignBuildings.title' }],
+    links: [
+      { screen: 'ImportBuildings', icon: FileSpreadsheet, label: 'manageCampaign.import' },
+      { screen: 'SplitTeams', icon: Split, label: 'manageCampaign.split' },
+      { screen: 'AssignBuildings', icon: ListChecks, label: 'assignBuildings.title' },
+    ],
   },
   {
     title: 'manageCampaign.run',
     links: [
+      { screen: 'Results', icon: ChartColumn, label: 'results.title' },
       { screen: 'Volunteers', icon: recordIcons.volunteer, label: 'records.volunteer.list' },
       { screen: 'CampaignRecounts', icon: TriangleAlert, label: 'lead.recountsTitle' },
       { screen: 'Announce', icon: Megaphone, label: 'announce.title' },
@@ -38,6 +46,8 @@ const SECTIONS = [
     links: [
       { screen: 'TeamList', icon: recordIcons.team, label: 'records.team.list' },
       { screen: 'BuildingList', icon: recordIcons.building, label: 'records.building.list' },
+      { screen: 'StreetList', icon: recordIcons.street, label: 'records.street.list' },
+      { screen: 'MaterialList', icon: recordIcons.material, label: 'records.material.list' },
     ],
   },
 ] as const;

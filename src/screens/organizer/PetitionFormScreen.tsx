@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 import { FormDateField } from '../../components/form/FormDateField';
 import { FormSwitchRow } from '../../components/form/FormSwitchRow';
 import { FormTextField } from '../../components/form/FormTextField';
+import { SignersExportButton } from '../../components/organizer/ExportButtons';
 import type { RecordDefinition } from '../../components/organizer/RecordDefinition';
 import { RecordFormScreen } from '../../components/organizer/RecordFormScreen';
 import { RowGroup } from '../../components/ui/Card';
@@ -53,8 +54,9 @@ const definition: RecordDefinition<
 export function PetitionFormScreen({ route }: ScreenProps<'PetitionForm'>): ReactElement {
   return (
     <RecordFormScreen definition={definition} recordId={route.params.id}>
-      {({ control, watch }) => (
+      {({ control, watch }, petition) => (
         <>
+          {petition && <SignersExportButton petition={petition} />}
           <FormTextField control={control} name="title" label={t('organizer.fields.title')} />
           <FormTextField
             control={control}
