@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
+import FileText from 'lucide-react-native/icons/file-text';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +8,15 @@ import { useTeamBuildings } from '../../hooks/buildings/useBuildings';
 import { useLiveCampaign } from '../../hooks/campaigns/useLiveCampaign';
 import { useStreets } from '../../hooks/campaigns/useStreets';
 import { usePendingDoors } from '../../hooks/doorLogs/useOutboxState';
+import { useMaterials } from '../../hooks/materials/useMaterials';
 import { useTeamMembers } from '../../hooks/teams/useTeams';
 import { useWalkSection } from '../../hooks/teams/useWalkSection';
 import type { Building } from '../../services/api/buildings';
+import type { Material } from '../../services/api/materials';
 import type { Team, TeamMember } from '../../services/api/teams';
 import { sortByAddress } from '../../utils/addressOrder';
 import { BuildingRow } from '../buildings/BuildingRow';
+import { MaterialRow } from '../materials/MaterialRow';
 import { RowGroupItem } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/Layout';
@@ -25,21 +30,31 @@ import { MemberRow } from './MemberRow';
 import { TeamStats } from './TeamStats';
 import { WalkOptions } from './WalkOptions';
 
-/** The meeting point and the totals, above the team's buildings or members. */
+const SEGMENTS = ['buildings', 'members', 'materials'] as const;
+
+type TeamItem = Building | TeamMember | Material;
+
+/** The meeting point and the totals, above the team's buildings, members or materials. */
 export function TeamOverview({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
-  const [segment, setSegment] = useState<'buildings' | 'members'>('buildings');
+  const navigation = useNavigation();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('buildings');
   const [isAddressOrder, setIsAddressOrder] = useState(false);
   const streets = useStreets(team.campaignId).data;
-  const queries = { buildings: useTeamBuildings(team.id), members: useTeamMembers(team.id) };
+  const queries = {
+    buildings: useTeamBuildings(team.id),
+    members: useTeamMembers(team.id),
+    materials: useMaterials(team.campaignId),
+  };
   const pendingDoors = usePendingDoors();
   useLiveCampaign(team.campaignId);
   const walk = useWalkSection(team.id).buildings;
   const itemsBySegment = {
     buildings: isAddressOrder ? sortByAddress(walk, streets ?? []) : walk,
     members: queries.members.data ?? [],
+    materials: queries.materials.data ?? [],
   };
-  const items: (Building | TeamMember)[] = itemsBySegment[segment];
+  const items: TeamItem[] = itemsBySegment[segment];
   const emptyStates = {
     buildings: {
       icon: Building2,
@@ -51,7 +66,27 @@ export function TeamOverview({ team }: { team: Team }): ReactElement {
       title: t('teams.noMembersTitle'),
       message: t('teams.noMembersMessage'),
     },
+    materials: {
+      icon: FileText,
+      title: t('materials.emptyTitle'),
+      message: t('materials.emptyMessage'),
+    },
   };
+
+  function renderRow(item: TeamItem): ReactElement {
+    if ('userId' in item) {
+      return <MemberRow member={item} />;
+    }
+    if ('fileUrl' in item) {
+      return (
+        <MaterialRow
+          material={item}
+          onPress={() => navigation.navigate('Material', { material: item })}
+        />
+      );
+    }
+    return <BuildingRow building={item} pendingCount={pendingDoors.get(item.id)} />;
+  }
 
   return (
     <List
@@ -60,11 +95,7 @@ export function TeamOverview({ team }: { team: Team }): ReactElement {
       getItemType={() => segment}
       renderItem={({ item, index }) => (
         <RowGroupItem index={index} itemCount={items.length}>
-          {'userId' in item ? (
-            <MemberRow member={item} />
-          ) : (
-            <BuildingRow building={item} pendingCount={pendingDoors.get(item.id)} />
-          )}
+          {renderRow(item)}
         </RowGroupItem>
       )}
       ListHeaderComponent={
@@ -75,10 +106,7 @@ export function TeamOverview({ team }: { team: Team }): ReactElement {
           <Segments
             value={segment}
             onChange={setSegment}
-            options={[
-              { value: 'buildings', label: t('teams.buildings') },
-              { value: 'members', label: t('teams.members') },
-            ]}
+            options={SEGMENTS.map(value => ({ value, label: t(`teams.${value}`) }))}
           />
           {segment === 'buildings' && walk.length > 0 && (
             <WalkOptions
