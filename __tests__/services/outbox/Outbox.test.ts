@@ -99,3 +99,28 @@ it.each([429, 503])('keeps a log that was answered with %i', async status => {
 
   expect(outbox.store.getState().entries).toHaveLength(1);
 });
+
+it('counts a log that fits only because an earlier one was undone after it', async () => {
+  device.store.setState({ isOnline: false });
+  const mistake = buildEntry(canvass.building, 9);
+  const outbox = await restoreOutbox([mistake, buildEntry(canvass.building, 6)]);
+  await outbox.addEntry({ kind: 'undo', logId: mistake.log.id, buildingId: canvass.building.id });
+  await expect(outbox.flushEntries()).rejects.toThrow('network is off');
+  device.store.setState({ isOnline: true });
+
+  await outbox.flushEntries();
+
+  expect(await getCampaignTotal(canvass.member, canvass.campaign)).toBe(6);
+});
+
+it('sends the logs around one that the server cannot parse', async () => {
+  const outbox = await restoreOutbox([
+    buildEntry(canvass.building, 1),
+    buildEntry({ id: 'not a UUID' }, 4),
+    buildEntry(canvass.building, 2),
+  ]);
+
+  await outbox.flushEntries();
+
+  expect(await getCampaignTotal(canvass.member, canvass.campaign)).toBe(3);
+});

@@ -63,7 +63,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
 export async function fetchPage<Item>(
   http: HttpClient,
   path: string,
-  params: Record<string, unknown>,
+  params: Record<string, unknown> = {},
 ): Promise<Page<Item>> {
   return (await http.get(path, { params })).data;
 }

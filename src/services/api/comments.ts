@@ -1,14 +1,14 @@
-import type { HttpClient } from './client';
+import { fetchPage, type HttpClient } from './client';
 import type { Page, Schemas } from './types';
 
 export type PostComment = Schemas['CommentRead'];
 
-export async function listComments(
+export function listComments(
   http: HttpClient,
   postId: string,
   cursor: string | null,
 ): Promise<Page<PostComment>> {
-  return (await http.get(`/posts/${postId}/comments`, { params: { cursor } })).data;
+  return fetchPage(http, `/posts/${postId}/comments`, { cursor });
 }
 
 export async function createComment(

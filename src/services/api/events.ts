@@ -1,15 +1,15 @@
-import { fetchAllPages, type HttpClient } from './client';
+import { fetchAllPages, fetchPage, type HttpClient } from './client';
 import type { operations } from './schema';
 import type { Page, Schemas } from './types';
 
 export type MovementEvent = Schemas['EventRead'];
 type EventListParams = operations['list_events']['parameters']['query'];
 
-export async function listEvents(
+export function listEvents(
   http: HttpClient,
   params: EventListParams,
 ): Promise<Page<MovementEvent>> {
-  return (await http.get('/events', { params })).data;
+  return fetchPage(http, '/events', params);
 }
 
 export function listAllEvents(http: HttpClient, params: EventListParams): Promise<MovementEvent[]> {

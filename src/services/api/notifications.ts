@@ -1,15 +1,15 @@
-import type { HttpClient } from './client';
+import { fetchPage, type HttpClient } from './client';
 import type { Page, Schemas } from './types';
 
 export type NotificationMessage = Schemas['NotificationMessage'];
 export type InboxNotification = Schemas['NotificationRead'];
 export type SubjectKind = Schemas['SubjectKind'];
 
-export async function listNotifications(
+export function listNotifications(
   http: HttpClient,
   cursor: string | null,
 ): Promise<Page<InboxNotification>> {
-  return (await http.get('/notifications', { params: { cursor } })).data;
+  return fetchPage(http, '/notifications', { cursor });
 }
 
 export async function getInboxSummary(http: HttpClient): Promise<Schemas['InboxSummary']> {

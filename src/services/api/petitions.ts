@@ -1,13 +1,10 @@
-import type { HttpClient } from './client';
+import { fetchPage, type HttpClient } from './client';
 import type { Page, Schemas } from './types';
 
 export type Petition = Schemas['PetitionRead'];
 
-export async function listPetitions(
-  http: HttpClient,
-  cursor: string | null,
-): Promise<Page<Petition>> {
-  return (await http.get('/petitions', { params: { cursor } })).data;
+export function listPetitions(http: HttpClient, cursor: string | null): Promise<Page<Petition>> {
+  return fetchPage(http, '/petitions', { cursor });
 }
 
 export async function getPetition(http: HttpClient, petitionId: string): Promise<Petition> {

@@ -1,16 +1,16 @@
-import type { HttpClient } from './client';
+import { fetchPage, type HttpClient } from './client';
 import type { Page, Schemas } from './types';
 
 export type Post = Schemas['PostRead'];
 
 const PAGE_SIZE = 20;
 
-export async function listPosts(
+export function listPosts(
   http: HttpClient,
   cursor: string | null,
   search?: string,
 ): Promise<Page<Post>> {
-  return (await http.get('/posts', { params: { cursor, search, limit: PAGE_SIZE } })).data;
+  return fetchPage(http, '/posts', { cursor, search, limit: PAGE_SIZE });
 }
 
 export async function getPost(http: HttpClient, postId: string): Promise<Post> {

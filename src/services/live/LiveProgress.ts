@@ -62,6 +62,11 @@ export class LiveProgress {
     this.recordLatest(frame.streets);
     this.updateLists<Street>(campaignKeys.streets(campaignId), this.applyLatest);
     this.applyBuildings(frame.buildings ?? []);
+    // Frames can arrive faster than responses, so a refetch in progress is left to finish.
+    this.queryClient.invalidateQueries(
+      { queryKey: doorLogKeys.rejectedInCampaign(campaignId) },
+      { cancelRefetch: false },
+    );
   }
 
   applyBuildings(buildings: BuildingProgress[]): void {

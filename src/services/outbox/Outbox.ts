@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import type { KeyValueStorage, Unsubscribe } from '../../device/DeviceServices';
 import { BackoffTimer } from '../../utils/backoff';
-import type { LocalRejection, OutboxEntry, OutboxState } from './entries';
+import { insertEntry, type LocalRejection, type OutboxEntry, type OutboxState } from './entries';
 import { parseOutbox, serializeOutbox } from './outboxFormat';
 
 export interface SendResult {
@@ -45,7 +45,7 @@ export class Outbox {
 
   /** Resolves once the entry is in storage. If the write fails, the entry is not queued. */
   async addEntry(entry: OutboxEntry): Promise<void> {
-    await this.commitState(state => ({ ...state, entries: [...state.entries, entry] }));
+    await this.commitState(state => ({ ...state, entries: insertEntry(state.entries, entry) }));
     this.requestFlush();
   }
 
@@ -72,11 +72,13 @@ export class Outbox {
 
   private async sendLeadingEntries(): Promise<void> {
     try {
-      const { settledCount, rejections } = await this.sendEntries(this.store.getState().entries);
+      const { entries } = this.store.getState();
+      const { settledCount, rejections } = await this.sendEntries(entries);
+      const settledEntries = new Set(entries.slice(0, settledCount));
       // After a sign-out, a newer Outbox may own the storage key. It will resend harmlessly.
       if (this.isStarted) {
         await this.commitState(state => ({
-          entries: state.entries.slice(settledCount),
+          entries: state.entries.filter(entry => !settledEntries.has(entry)),
           rejections: [...state.rejections, ...rejections],
         }));
       }

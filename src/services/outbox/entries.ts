@@ -61,3 +61,15 @@ export function getPendingLike(entries: OutboxEntry[], postId: string): boolean 
     .filter(entry => entry.postId === postId)
     .pop()?.isLiked;
 }
+
+/**
+ * Appends `entry`. An undo instead goes directly after its log, or first if that log was sent, so
+ * that the undone doors cannot make the server reject a later log as an over-count.
+ */
+export function insertEntry(entries: OutboxEntry[], entry: OutboxEntry): OutboxEntry[] {
+  const index =
+    entry.kind === 'undo'
+      ? entries.findIndex(other => other.kind === 'doorLog' && other.log.id === entry.logId) + 1
+      : entries.length;
+  return [...entries.slice(0, index), entry, ...entries.slice(index)];
+}

@@ -1,4 +1,4 @@
-import { ApiError } from '../api/errors';
+import { ApiError, hasErrorCode } from '../api/errors';
 import type { Account } from '../runtime/Account';
 import { type DoorLogEntry, getPendingLike, type OutboxEntry } from './entries';
 import type { SendResult } from './Outbox';
@@ -19,11 +19,27 @@ function takeLeadingLogs(entries: OutboxEntry[]): DoorLogEntry[] {
   return batch;
 }
 
+async function sendBatch(account: Account, batch: DoorLogEntry[]): Promise<SendResult> {
+  try {
+    return { settledCount: batch.length, rejections: await sendDoorLogs(account, batch) };
+  } catch (error) {
+    if (!hasErrorCode(error, 'invalid_fields')) {
+      throw error;
+    }
+    // A log that the server cannot parse would block the queue, so it is isolated and rejected.
+    return batch.length > 1
+      ? sendBatch(account, batch.slice(0, 1))
+      : {
+          settledCount: 1,
+          rejections: batch.map(entry => ({ ...entry, reason: 'invalid_counts' })),
+        };
+  }
+}
+
 export async function sendEntries(account: Account, entries: OutboxEntry[]): Promise<SendResult> {
   const [entry] = entries;
   if (!entry || entry.kind === 'doorLog') {
-    const batch = takeLeadingLogs(entries);
-    return { settledCount: batch.length, rejections: await sendDoorLogs(account, batch) };
+    return sendBatch(account, takeLeadingLogs(entries));
   }
   if (entry.kind === 'like' && getPendingLike(entries.slice(1), entry.postId) !== undefined) {
     // A later tap on the same post supersedes this one.
