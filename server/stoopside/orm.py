@@ -9,6 +9,7 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Enum,
+    Index,
     Label,
     MetaData,
     Row,
@@ -65,6 +66,12 @@ class Record(Base):
 
 
 RecordT = TypeVar("RecordT", bound=Record)
+
+
+def build_search_index(*column_names: str) -> Index:
+    """Build a trigram index, which serves `icontains` with three or more characters."""
+    operator_classes = dict.fromkeys(column_names, "gin_trgm_ops")
+    return Index(None, *column_names, postgresql_using="gin", postgresql_ops=operator_classes)
 
 
 async def get_record(

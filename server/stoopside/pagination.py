@@ -2,6 +2,7 @@ import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
@@ -59,10 +60,15 @@ def encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 
-def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
+@cache
+def _build_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
     constrained_types = tuple(CURSOR_VALUE_TYPES.get(type_, type_) for type_ in value_types)
     cursor_type: Any = GenericAlias(tuple, constrained_types)
-    adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
+    return TypeAdapter(cursor_type)
+
+
+def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
+    adapter = _build_cursor_adapter(tuple(value_types))
     try:
         return adapter.validate_json(base64.urlsafe_b64decode(cursor))
     except ValueError as error:

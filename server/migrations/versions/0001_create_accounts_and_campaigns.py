@@ -9,6 +9,8 @@ down_revision = None
 
 
 def upgrade() -> None:
+    # A trusted extension: the owner of the database can create it without being a superuser.
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "campaigns",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -28,6 +30,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
     )
+    op.create_index(op.f("ix_campaigns_starts_on_id"), "campaigns", ["starts_on", "id"])
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -93,6 +96,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_display_name_id"), "users", ["display_name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_display_name_email"),
+        "users",
+        ["display_name", "email"],
+        postgresql_using="gin",
+        postgresql_ops={"display_name": "gin_trgm_ops", "email": "gin_trgm_ops"},
+    )
     op.create_table(
         "campaign_signups",
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -337,15 +347,21 @@ def upgrade() -> None:
     op.create_index(
         "ix_door_logs_rejected",
         "door_logs",
-        ["campaign_id"],
+        ["campaign_id", "logged_at"],
         unique=False,
         postgresql_where=sa.text("rejection_reason IS NOT NULL AND NOT removed"),
     )
-    op.create_index(op.f("ix_door_logs_user_id"), "door_logs", ["user_id"], unique=False)
+    op.create_index(
+        "ix_door_logs_rejected_user_id",
+        "door_logs",
+        ["user_id", "logged_at"],
+        postgresql_where=sa.text("rejection_reason IS NOT NULL AND NOT removed"),
+    )
+    op.create_index(op.f("ix_door_logs_user_id_logged_at"), "door_logs", ["user_id", "logged_at"])
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_door_logs_user_id"), table_name="door_logs")
+    op.drop_index(op.f("ix_door_logs_user_id_logged_at"), table_name="door_logs")
     op.drop_index(
         "ix_door_logs_rejected",
         table_name="door_logs",

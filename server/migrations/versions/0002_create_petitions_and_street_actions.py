@@ -54,6 +54,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_signatures_user_id"), "signatures", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_street_actions_title"),
+        "street_actions",
+        ["title"],
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops"},
+    )
 
 
 def downgrade() -> None:

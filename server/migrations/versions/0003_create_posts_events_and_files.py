@@ -184,8 +184,23 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("comment_id", "user_id", name=op.f("pk_comment_reports")),
     )
+    op.create_index(op.f("ix_comment_reports_created_at"), "comment_reports", ["created_at"])
     op.create_index(
         op.f("ix_comment_reports_user_id"), "comment_reports", ["user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_events_title"),
+        "events",
+        ["title"],
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_posts_title"),
+        "posts",
+        ["title"],
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops"},
     )
     for counter in COUNTERS:
         create_count_trigger(*counter)

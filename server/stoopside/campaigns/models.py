@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -20,6 +20,7 @@ class Campaign(Record):
     """The door total is the sum over the streets, so logs do not contend on this row."""
 
     __tablename__ = "campaigns"
+    __table_args__ = (Index(None, "starts_on", "id"),)
 
     name: Mapped[str]
     area_polygon: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))

@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopside.orm import Record
 
+REJECTED_ROWS = text("rejection_reason IS NOT NULL AND NOT removed")
+
 
 class SyncState(StrEnum):
     # Only a phone holds pending logs.
@@ -30,10 +32,10 @@ class DoorLog(Record):
     __table_args__ = (
         Index(None, "building_id", "logged_at"),
         Index(None, "campaign_id", "logged_at"),
+        Index(None, "user_id", "logged_at"),
+        Index("ix_door_logs_rejected", "campaign_id", "logged_at", postgresql_where=REJECTED_ROWS),
         Index(
-            "ix_door_logs_rejected",
-            "campaign_id",
-            postgresql_where=text("rejection_reason IS NOT NULL AND NOT removed"),
+            "ix_door_logs_rejected_user_id", "user_id", "logged_at", postgresql_where=REJECTED_ROWS
         ),
         Index(None, "corrected_by_id", postgresql_where=text("corrected_by_id IS NOT NULL")),
         CheckConstraint(
@@ -45,9 +47,7 @@ class DoorLog(Record):
     # Copied from the building, which never changes campaign. A foreign key would make every log
     # lock the campaign's row.
     campaign_id: Mapped[UUID]
-    user_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     knocked: Mapped[int]
     answered: Mapped[int]
     not_home: Mapped[int]

@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from stoopside.orm import Base, Record, get_current_time
+from stoopside.orm import Base, Record, build_search_index, get_current_time
 
 
 class Event(Record):
     __tablename__ = "events"
-    __table_args__ = (Index(None, "starts_at", "id"),)
+    __table_args__ = (Index(None, "starts_at", "id"), build_search_index("title"))
 
     title: Mapped[str]
     description: Mapped[str]

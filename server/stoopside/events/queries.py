@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.events.filters import EventFilter
@@ -22,7 +22,7 @@ async def list_events(
     is_past = Event.ends_at <= event_filter.boundary
     statement = _select_events(user_id).where(is_past if event_filter.past else ~is_past)
     if event_filter.going:
-        statement = statement.where(_match_going(user_id))
+        statement = statement.where(_select_going(user_id).exists())
     if event_filter.featured:
         statement = statement.where(Event.featured, ~Event.cancelled)
     if event_filter.search:
@@ -41,11 +41,13 @@ def select_attendee_ids(event_id: UUID) -> Select[UUID]:
     return select(Rsvp.user_id).filter_by(event_id=event_id, status=RsvpStatus.GOING)
 
 
-def _match_going(user_id: UUID) -> ColumnElement[bool]:
-    return exists().where(
+def _select_going(user_id: UUID) -> Select[UUID]:
+    return select(Rsvp.event_id).where(
         Rsvp.event_id == Event.id, Rsvp.user_id == user_id, Rsvp.status == RsvpStatus.GOING
     )
 
 
 def _select_events(user_id: UUID) -> Select[*tuple[Any, ...]]:
-    return select(*Event.__table__.columns, _match_going(user_id).label("is_going"))
+    # With EXISTS in this column, PostgreSQL would read all the user's RSVPs for each page.
+    is_going = _select_going(user_id).scalar_subquery().is_not(None)
+    return select(*Event.__table__.columns, is_going.label("is_going"))

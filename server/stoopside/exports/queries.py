@@ -15,9 +15,13 @@ from stoopside.users.models import User
 
 def select_buildings(campaign_id: UUID, team_id: UUID | None) -> Select[*tuple[Any, ...]]:
     """The first five headers are ones that the import recognizes."""
+    log_conditions = [DoorLog.campaign_id == campaign_id, IS_COUNTED]
+    if team_id is not None:
+        team_building_ids = select(Building.id).filter_by(team_id=team_id)
+        log_conditions.append(DoorLog.building_id.in_(team_building_ids))
     outcomes = (
         select(DoorLog.building_id, *OUTCOME_SUMS)
-        .where(DoorLog.campaign_id == campaign_id, IS_COUNTED)
+        .where(*log_conditions)
         .group_by(DoorLog.building_id)
         .subquery()
     )

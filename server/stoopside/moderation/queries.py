@@ -1,7 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from stoopside.comments.models import Comment
 from stoopside.comments.queries import SELECT_COMMENTS
@@ -15,25 +16,28 @@ from stoopside.users.models import User
 async def list_reported_comments(
     session: AsyncSession, paging: PageRequest
 ) -> Page[ReportedComment]:
-    reports = (
-        select(
-            CommentReport.comment_id,
-            func.count().label("report_count"),
-            func.min(CommentReport.created_at).label("reported_at"),
-        )
-        .group_by(CommentReport.comment_id)
-        .subquery()
+    other = aliased(CommentReport)
+    is_same_comment = other.comment_id == CommentReport.comment_id
+    is_earlier = tuple_(other.created_at, other.user_id) < tuple_(
+        CommentReport.created_at, CommentReport.user_id
     )
+    report_count = select(func.count()).where(is_same_comment).scalar_subquery()
+    # A comment's first report stands for it, so that a page reads only its own reports.
     statement = (
-        SELECT_COMMENTS.add_columns(*reports.columns, Post.title.label("post_title"))
-        .join(reports, reports.c.comment_id == Comment.id)
+        SELECT_COMMENTS.add_columns(
+            report_count.label("report_count"),
+            CommentReport.created_at.label("reported_at"),
+            Post.title.label("post_title"),
+        )
+        .join(CommentReport, CommentReport.comment_id == Comment.id)
         .join(Post, Post.id == Comment.post_id)
+        .where(~exists().where(is_same_comment, is_earlier))
     )
     return await fetch_page(
         session,
         statement,
         paging,
-        order_by=[reports.c.reported_at, Comment.id],
+        order_by=[CommentReport.created_at, CommentReport.comment_id],
         build_item=ReportedComment.model_validate,
     )
 

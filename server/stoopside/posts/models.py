@@ -4,12 +4,12 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from stoopside.orm import Base, Record, get_current_time
+from stoopside.orm import Base, Record, build_search_index, get_current_time
 
 
 class Post(Record):
     __tablename__ = "posts"
-    __table_args__ = (Index(None, "published_at", "id"),)
+    __table_args__ = (Index(None, "published_at", "id"), build_search_index("title"))
 
     author_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True

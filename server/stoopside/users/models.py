@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from stoopside.orm import Record, get_current_time
+from stoopside.orm import Record, build_search_index, get_current_time
 
 
 class Role(StrEnum):
@@ -14,7 +14,10 @@ class Role(StrEnum):
 
 class User(Record):
     __tablename__ = "users"
-    __table_args__ = (Index(None, "display_name", "id"),)
+    __table_args__ = (
+        Index(None, "display_name", "id"),
+        build_search_index("display_name", "email"),
+    )
 
     email: Mapped[str] = mapped_column(unique=True)
     # Empty until Profile setup is complete.
