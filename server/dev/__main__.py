@@ -87,7 +87,7 @@ def run_development_server(
         typer.echo(
             f"SMTP sink: 127.0.0.1:{sink.port}, read at http://127.0.0.1:{control_port}/mails"
         )
-        run_server(host, port, workers, log_level="warning")
+        run_server(settings, host, port, workers)
 
 
 if __name__ == "__main__":

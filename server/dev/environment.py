@@ -20,4 +20,5 @@ def build_environment(
         "MOVEMENT_NAME": "Harlem Tenants Together",
         "CONTACT_EMAIL": "hello@example.org",
         "TIME_ZONE": TIME_ZONE,
+        "LOG_LEVEL": "warning",
     }

@@ -42,9 +42,7 @@ def run_migrations() -> None:
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the API and /live."""
-    # Validated here so that an invalid setting is reported once, not by every worker.
-    Settings()
-    run_server(host, port, workers)
+    run_server(Settings(), host, port, workers)
 
 
 @cli.command()

@@ -1,5 +1,4 @@
 import gc
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -17,6 +16,9 @@ from stoopside.mail.mailer import Mailer
 from stoopside.maintenance.scheduler import run_scheduler
 from stoopside.notifications.gateway import InboxPushGateway, PushGateway
 from stoopside.settings import Settings
+
+# At the default of 700, broadcasts to thousands of sockets keep triggering full collections.
+GC_THRESHOLD = 50_000
 
 
 def create_app(settings: Settings, push_gateway: PushGateway | None = None) -> FastAPI:
@@ -45,7 +47,7 @@ def create_app(settings: Settings, push_gateway: PushGateway | None = None) -> F
 
 
 def create_app_from_environment() -> FastAPI:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    gc.set_threshold(GC_THRESHOLD)
     app = create_app(Settings())
     # A full collection stops all requests, and would spend most of its time on startup objects.
     gc.freeze()

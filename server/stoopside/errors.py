@@ -69,6 +69,11 @@ class RateLimitedError(ApiError):
         self.body.retry_after_seconds = math.ceil(retry_after.total_seconds())
 
 
+class InternalError(ApiError):
+    status_code = 500
+    code = "internal_error"
+
+
 class DatabaseUnavailableError(ApiError):
     status_code = 503
     code = "database_unavailable"

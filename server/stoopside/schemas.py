@@ -48,10 +48,17 @@ def normalize_instant(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def normalize_email(email: str) -> str:
+    # In a mail header, "=?" starts an encoded word, which could decode to another address.
+    if "=?" in email:
+        raise ValueError("Enter a valid email address.")
+    return email.lower()
+
+
 Title = Annotated[str, limit_text(1, 120)]
 LongText = Annotated[str, limit_text(1, 20_000)]
 SearchText = Annotated[str, limit_text(0, 120)]
-Email = Annotated[EmailStr, AfterValidator(lambda email: email.lower())]
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 PositiveCount = Annotated[int, Field(ge=1, le=MAX_COUNT, strict=True)]

@@ -35,6 +35,9 @@ class Settings(DatabaseSettings):
     time_zone: ZoneInfo = ZoneInfo("UTC")
     app_store_url: HttpUrl | None = None
     play_store_url: HttpUrl | None = None
+    # The proxies whose X-Forwarded-For header is trusted, separated by commas.
+    forwarded_allow_ips: str = "127.0.0.1,::1"
+    log_level: Literal["info", "warning"] = "info"
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

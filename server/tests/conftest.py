@@ -10,7 +10,12 @@ from dev.push_gateway import FakePushGateway
 from stoopside.app import create_app
 from stoopside.settings import Settings
 
-pytest_plugins = ["tests.support.accounts", "tests.support.campaigns", "tests.support.live"]
+pytest_plugins = [
+    "tests.support.accounts",
+    "tests.support.campaigns",
+    "tests.support.live",
+    "tests.support.server",
+]
 
 
 @pytest.fixture(scope="session")

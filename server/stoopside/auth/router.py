@@ -8,6 +8,7 @@ from stoopside.auth.schemas import CodeReceipt, CodeRequest, CodeVerification, S
 from stoopside.database import DatabaseSession
 from stoopside.live.updates import LiveUpdates
 from stoopside.mail.mailer import AppMailer
+from stoopside.rate_limits.clients import get_client_network
 from stoopside.rate_limits.service import RateLimit, enforce_rate_limit
 from stoopside.settings import AppSettings
 from stoopside.users.schemas import UserRead
@@ -28,7 +29,7 @@ async def request_code(
     mailer: AppMailer,
     background_tasks: BackgroundTasks,
 ) -> CodeReceipt:
-    client_key = codes.compute_hmac(settings, request.client.host if request.client else "")
+    client_key = codes.compute_hmac(settings, get_client_network(request))
     await enforce_rate_limit(session, CLIENT_ADDRESS_LIMIT, client_key)
     code = await codes.issue_code(session, settings, body.email)
     background_tasks.add_task(

@@ -46,8 +46,11 @@ async def create_session_token(session: AsyncSession, settings: Settings, user: 
     user_session = UserSession(user_id=user.id)
     session.add(user_session)
     await session.flush()
-    key = _load_signing_key(settings)
-    return jwt.encode({"sid": str(user_session.id)}, key, TOKEN_ALGORITHM)
+    return encode_token(settings, user_session.id)
+
+
+def encode_token(settings: Settings, session_id: UUID) -> str:
+    return jwt.encode({"sid": str(session_id)}, _load_signing_key(settings), TOKEN_ALGORITHM)
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:

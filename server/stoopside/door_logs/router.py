@@ -27,9 +27,10 @@ from stoopside.teams.dependencies import VisibleTeam
 from stoopside.teams.permissions import has_member_access, require_lead
 
 router = APIRouter(tags=["door logs"])
+write_router = APIRouter(tags=["door logs"])
 
 
-@router.post("/door-logs")
+@write_router.post("/door-logs")
 async def submit_door_logs(
     body: DoorLogBatch,
     session: DatabaseSession,
@@ -45,7 +46,7 @@ async def submit_door_logs(
     return submission.result
 
 
-@router.patch("/door-logs/{log_id}")
+@write_router.patch("/door-logs/{log_id}")
 async def correct_door_log(
     log_id: UUID,
     body: DoorLogUpdate,
@@ -58,7 +59,7 @@ async def correct_door_log(
     return await queries.read_log(session, log_id)
 
 
-@router.delete("/door-logs/{log_id}", status_code=204)
+@write_router.delete("/door-logs/{log_id}", status_code=204)
 async def remove_door_log(
     log_id: UUID, session: DatabaseSession, user: CurrentUser, live: LiveUpdates
 ) -> None:
@@ -66,7 +67,7 @@ async def remove_door_log(
     live.publish_buildings([building])
 
 
-@router.post("/door-logs/{log_id}/resubmission")
+@write_router.post("/door-logs/{log_id}/resubmission")
 async def resubmit_door_log(
     log_id: UUID,
     session: DatabaseSession,
@@ -80,7 +81,7 @@ async def resubmit_door_log(
     return await queries.read_log(session, log_id)
 
 
-@router.post("/campaigns/{campaign_id}/door-log-resubmissions", dependencies=ORGANIZER_ONLY)
+@write_router.post("/campaigns/{campaign_id}/door-log-resubmissions", dependencies=ORGANIZER_ONLY)
 async def resubmit_closed_door_logs(
     campaign_id: UUID, session: DatabaseSession, user: CurrentUser, live: LiveUpdates
 ) -> ResubmissionSummary:

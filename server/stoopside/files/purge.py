@@ -4,6 +4,7 @@ from datetime import timedelta
 from fastapi import BackgroundTasks, Depends, Request
 from sqlalchemy import delete, exists, select
 
+from stoopside.background import run_job
 from stoopside.database import SessionFactory
 from stoopside.files.models import StoredFile
 from stoopside.files.storage import delete_files
@@ -37,7 +38,9 @@ async def purge_unattached_files(session_factory: SessionFactory, settings: Sett
 
 async def schedule_purge(request: Request, background_tasks: BackgroundTasks) -> None:
     state = request.app.state
-    background_tasks.add_task(purge_unattached_files, state.session_factory, state.settings)
+    background_tasks.add_task(
+        run_job, purge_unattached_files, state.session_factory, state.settings
+    )
 
 
 # The `dependencies` of a route that can detach a file, directly or through a cascade.

@@ -1,17 +1,13 @@
 import asyncio
-import errno
-import logging
 from uuid import UUID
 
 from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
-from starlette.datastructures import UploadFile
-from starlette.requests import ClientDisconnect
 
 from stoopside.auth.dependencies import ORGANIZER_ONLY
 from stoopside.database import DatabaseSession
-from stoopside.errors import InvalidFieldsError, NotFoundError
-from stoopside.files.errors import StorageFullError
+from stoopside.errors import NotFoundError
+from stoopside.files.forms import open_upload_form
 from stoopside.files.models import StoredFile
 from stoopside.files.schemas import FileRead
 from stoopside.files.service import store_upload
@@ -19,7 +15,6 @@ from stoopside.files.storage import MEDIA_TYPES, get_file_path
 from stoopside.orm import get_record
 from stoopside.settings import AppSettings
 
-logger = logging.getLogger(__name__)
 router = APIRouter(prefix="/files", tags=["files"])
 
 # An UploadFile parameter would make FastAPI read the body before authentication.
@@ -40,19 +35,8 @@ async def upload_file(
 ) -> FileRead:
     # Return the connection that authentication used to the pool, since an upload can take minutes.
     await session.commit()
-    try:
-        async with request.form(max_files=1, max_fields=10) as form:
-            upload = form.get("file")
-            if not isinstance(upload, UploadFile):
-                raise InvalidFieldsError({"file": "Choose a file."})
-            file = await store_upload(session, settings, upload)
-    except ClientDisconnect as error:
-        raise InvalidFieldsError({"file": "The upload was interrupted."}) from error
-    except OSError as error:
-        if error.errno not in (errno.ENOSPC, errno.EDQUOT):
-            raise
-        logger.error("upload refused: %s", error)
-        raise StorageFullError("the server has no disk space for this file") from error
+    async with open_upload_form(request) as (upload, _):
+        file = await store_upload(session, settings, upload)
     return FileRead(id=file.id, url=file.id, kind=file.kind, width=file.width, height=file.height)
 
 

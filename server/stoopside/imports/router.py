@@ -1,13 +1,13 @@
 from fastapi import APIRouter, Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
-from starlette.datastructures import UploadFile
 
 from stoopside.auth.dependencies import ORGANIZER_ONLY
 from stoopside.body_limit import MEGABYTE
 from stoopside.campaigns.dependencies import VisibleCampaign
 from stoopside.database import DatabaseSession
-from stoopside.errors import ContentTooLargeError, InvalidFieldsError
+from stoopside.errors import ContentTooLargeError
+from stoopside.files.forms import open_upload_form
 from stoopside.imports import service
 from stoopside.imports.limits import MAX_FILE_SIZE
 from stoopside.imports.schemas import ColumnsErrorBody, ImportOptions, ImportResult
@@ -63,10 +63,7 @@ async def import_buildings(
 
 
 async def _read_form(request: Request) -> tuple[bytes, ImportOptions]:
-    async with request.form(max_files=1) as form:
-        file = form.get("file")
-        if not isinstance(file, UploadFile):
-            raise InvalidFieldsError({"file": "Choose a file."})
+    async with open_upload_form(request) as (file, form):
         content = await file.read()
         if len(content) > MAX_FILE_SIZE:
             raise ContentTooLargeError(

@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from stoopside.buildings.queries import get_recent_versions, list_progress
-from stoopside.database import DATABASE_ERRORS, SessionFactory
+from stoopside.database import SessionFactory
 from stoopside.live.connection import LiveConnection, broadcast_frame
 from stoopside.live.schemas import InvalidateFrame, TotalFrame
 from stoopside.streets.service import list_street_progress
@@ -14,8 +14,8 @@ from stoopside.streets.service import list_street_progress
 logger = logging.getLogger(__name__)
 
 MIN_FRAME_INTERVAL_SECONDS = 0.025
-# Bounds the share of a worker that broadcasting takes as a campaign gains subscribers.
-MAX_MESSAGES_PER_SECOND = 12_000
+# The pause after a broadcast, relative to its duration. It leaves the worker time for requests.
+PAUSE_FACTOR = 1.0
 RETRY_DELAY_SECONDS = 0.5
 # A row's changed_at precedes its commit, so each resynchronization overlaps the previous one.
 RESYNC_OVERLAP_SECONDS = 10
@@ -79,13 +79,12 @@ class CampaignChannel:
             building_ids, self._changed_building_ids = self._changed_building_ids, set()
             try:
                 await self._broadcast_totals(building_ids)
-            except DATABASE_ERRORS as error:
+            except Exception as error:
+                # Without this task the totals would freeze, so no error may end it.
                 logger.warning("reading campaign_id=%s failed: %r", self._campaign_id, error)
                 self.mark_buildings_changed(building_ids)
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
-            await asyncio.sleep(
-                max(MIN_FRAME_INTERVAL_SECONDS, len(self.subscribers) / MAX_MESSAGES_PER_SECOND)
-            )
+            await _pause_after_sending()
 
     async def _broadcast_totals(self, building_ids: set[UUID]) -> None:
         async with self._session_factory() as session:
@@ -114,3 +113,11 @@ class CampaignChannel:
             broadcast_frame(self.subscribers - new_subscribers, update)
         self._sent_street_versions = street_versions
         self._sent_building_versions |= {building.id: building.version for building in buildings}
+
+
+async def _pause_after_sending() -> None:
+    started_at = time.monotonic()
+    # The connections' send tasks are already scheduled, so they finish before any timer fires.
+    await asyncio.sleep(0.001)
+    send_seconds = time.monotonic() - started_at
+    await asyncio.sleep(max(MIN_FRAME_INTERVAL_SECONDS, PAUSE_FACTOR * send_seconds))

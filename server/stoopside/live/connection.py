@@ -1,7 +1,7 @@
 import asyncio
-from collections import deque
 from collections.abc import Iterable
 from enum import IntEnum
+from typing import NoReturn
 from uuid import UUID
 
 from fastapi import WebSocket
@@ -10,7 +10,6 @@ from stoopside.auth.sessions import Principal
 from stoopside.schemas import ApiModel
 
 MAX_QUEUED_FRAME_COUNT = 64
-SEND_TIMEOUT_SECONDS = 10
 
 
 class CloseCode(IntEnum):
@@ -25,32 +24,23 @@ class LiveConnection:
     def __init__(self, websocket: WebSocket, user: Principal) -> None:
         self.user = user
         self.campaign_ids: set[UUID] = set()
+        self.close_request: asyncio.Future[CloseCode] = asyncio.Future()
         self._websocket = websocket
-        self._messages: deque[str] = deque()
-        self._close_code: CloseCode | None = None
-        self._has_work = asyncio.Event()
+        self._messages: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAME_COUNT)
 
     def enqueue_message(self, message: str) -> None:
-        if len(self._messages) >= MAX_QUEUED_FRAME_COUNT:
+        try:
+            self._messages.put_nowait(message)
+        except asyncio.QueueFull:
             self.request_close(CloseCode.TRY_AGAIN_LATER)
-            return
-        self._messages.append(message)
-        self._has_work.set()
 
     def request_close(self, code: CloseCode) -> None:
-        self._close_code = code
-        self._has_work.set()
+        if not self.close_request.done():
+            self.close_request.set_result(code)
 
-    async def send_messages(self) -> CloseCode:
-        """Send queued messages until a close is requested. Raises TimeoutError on a stall."""
-        while self._close_code is None:
-            if self._messages:
-                async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-                    await self._websocket.send_text(self._messages.popleft())
-            else:
-                self._has_work.clear()
-                await self._has_work.wait()
-        return self._close_code
+    async def send_messages(self) -> NoReturn:
+        while True:
+            await self._websocket.send_text(await self._messages.get())
 
 
 def broadcast_frame(connections: Iterable[LiveConnection], frame: ApiModel) -> None:

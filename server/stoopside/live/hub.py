@@ -23,6 +23,7 @@ class LiveHub:
     """Routes events to the sockets of this worker."""
 
     def __init__(self, session_factory: SessionFactory) -> None:
+        self.revocation_count = 0
         self._session_factory = session_factory
         self._connections: set[LiveConnection] = set()
         self._channels: dict[UUID, CampaignChannel] = {}
@@ -57,6 +58,7 @@ class LiveHub:
             case CampaignInvalidated() if event.campaign_id in self._channels:
                 self._channels[event.campaign_id].send_invalidation()
             case SessionsRevoked():
+                self.revocation_count += 1
                 await self._close_revoked_sessions()
             case NotificationCreated():
                 await self._send_notification(event.notification_id)

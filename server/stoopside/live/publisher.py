@@ -1,13 +1,10 @@
 import asyncio
-import logging
 
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from stoopside.database import DATABASE_ERRORS
+from stoopside.background import run_job
 from stoopside.live.events import NOTIFY_CHANNEL, LiveEvent
-
-logger = logging.getLogger(__name__)
 
 NOTIFY_ALL = select(
     func.pg_notify(NOTIFY_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
@@ -27,11 +24,9 @@ class EventPublisher:
         self._pending_payloads += [event.model_dump_json() for event in events]
         async with self._lock:
             payloads, self._pending_payloads = self._pending_payloads, []
-            if not payloads:
-                return
-            try:
-                async with self._engine.connect() as connection:
-                    await connection.execute(NOTIFY_ALL, {"payloads": payloads})
-            except DATABASE_ERRORS as error:
-                # The periodic resynchronization delivers the totals instead.
-                logger.warning("NOTIFY failed for event_count=%d: %r", len(payloads), error)
+            if payloads:
+                await run_job(self._send_payloads, payloads)
+
+    async def _send_payloads(self, payloads: list[str]) -> None:
+        async with self._engine.connect() as connection:
+            await connection.execute(NOTIFY_ALL, {"payloads": payloads})

@@ -7,14 +7,9 @@ from pydantic import ValidationError
 
 from stoopside.auth.sessions import Principal, authenticate_token
 from stoopside.campaigns.queries import get_visible_campaign
-from stoopside.database import DATABASE_ERRORS
+from stoopside.database import TRANSIENT_ERRORS
 from stoopside.errors import NotFoundError, UnauthenticatedError
-from stoopside.live.connection import (
-    SEND_TIMEOUT_SECONDS,
-    CloseCode,
-    LiveConnection,
-    broadcast_frame,
-)
+from stoopside.live.connection import CloseCode, LiveConnection, broadcast_frame
 from stoopside.live.hub import LiveHub
 from stoopside.live.schemas import (
     AuthFrame,
@@ -29,6 +24,7 @@ from stoopside.live.schemas import (
 router = APIRouter()
 
 AUTH_TIMEOUT_SECONDS = 5
+CLOSE_TIMEOUT_SECONDS = 10
 MAX_SUBSCRIPTION_COUNT = 50
 
 
@@ -44,10 +40,10 @@ async def serve_live_socket(websocket: WebSocket) -> None:
         close_code = CloseCode.UNAUTHENTICATED
     except ValidationError:
         close_code = CloseCode.POLICY_VIOLATION
-    except (TimeoutError, *DATABASE_ERRORS):
+    except (TimeoutError, *TRANSIENT_ERRORS):
         close_code = CloseCode.TRY_AGAIN_LATER
     with suppress(WebSocketDisconnect, TimeoutError):
-        await asyncio.wait_for(websocket.close(close_code), SEND_TIMEOUT_SECONDS)
+        await asyncio.wait_for(websocket.close(close_code), CLOSE_TIMEOUT_SECONDS)
 
 
 async def _authenticate_socket(websocket: WebSocket) -> Principal:
@@ -55,8 +51,13 @@ async def _authenticate_socket(websocket: WebSocket) -> Principal:
     if not isinstance(frame, AuthFrame):
         raise UnauthenticatedError(f"first frame has type={frame.type}, expected auth")
     state = websocket.app.state
-    async with state.session_factory() as session:
-        return await authenticate_token(session, state.settings, frame.token)
+    while True:
+        revocation_count = state.hub.revocation_count
+        async with state.session_factory() as session:
+            user = await authenticate_token(session, state.settings, frame.token)
+        # A revocation during the query missed this socket, because the hub does not have it yet.
+        if state.hub.revocation_count == revocation_count:
+            return user
 
 
 async def _serve_connection(websocket: WebSocket, connection: LiveConnection) -> CloseCode:
@@ -67,8 +68,10 @@ async def _serve_connection(websocket: WebSocket, connection: LiveConnection) ->
         asyncio.create_task(connection.send_messages()),
     ]
     try:
-        finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
-        return finished_tasks.pop().result()
+        finished, _ = await asyncio.wait(
+            [*tasks, connection.close_request], return_when=asyncio.FIRST_COMPLETED
+        )
+        return finished.pop().result()
     finally:
         for task in tasks:
             task.cancel()

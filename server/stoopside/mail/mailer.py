@@ -14,6 +14,7 @@ logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 5
 SMTP_TIMEOUT_SECONDS = 20
+FIRST_PERMANENT_SMTP_CODE = 500
 
 templates = Environment(
     loader=PackageLoader("stoopside.mail"),
@@ -42,22 +43,24 @@ class Mailer:
         message.add_alternative(
             templates.get_template(f"{template_name}.html").render(context), subtype="html"
         )
-        await self._deliver_message(message)
+        await self._deliver_message(message, recipient)
 
     @retry(
-        retry=retry_if_result(lambda is_delivered: not is_delivered),
+        retry=retry_if_result(lambda is_finished: not is_finished),
         stop=stop_after_attempt(MAX_ATTEMPT_COUNT),
         wait=wait_exponential(exp_base=3),
         retry_error_callback=lambda state: logger.error(
             "mail abandoned after attempt_count=%d", state.attempt_number
         ),
     )
-    async def _deliver_message(self, message: EmailMessage) -> bool:
+    async def _deliver_message(self, message: EmailMessage, recipient: str) -> bool:
+        """Return whether the message was delivered, or its recipient permanently refused."""
         settings = self._settings
         password = settings.smtp_password
         try:
             await aiosmtplib.send(
                 message,
+                recipients=[recipient],
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
                 username=settings.smtp_username,
@@ -67,11 +70,24 @@ class Mailer:
                 local_hostname=settings.public_url.host,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            [refusal] = error.recipients
+            _log_failure(message, refusal)
+            return refusal.code >= FIRST_PERMANENT_SMTP_CODE
         except (aiosmtplib.SMTPException, OSError) as error:
-            # Only the type is logged, because an SMTP reply can quote the recipient's address.
-            logger.warning("mail %s failed: %s", message["Message-ID"], type(error).__name__)
+            _log_failure(message, error)
             return False
         return True
+
+
+def _log_failure(message: EmailMessage, error: Exception) -> None:
+    """The text of an SMTP reply is left out, because it can quote the recipient's address."""
+    logger.warning(
+        "mail %s failed: %s, smtp_code=%s",
+        message["Message-ID"].strip("<").partition("@")[0],
+        type(error).__name__,
+        getattr(error, "code", None),
+    )
 
 
 async def get_mailer(request: Request) -> Mailer:

@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 from fastapi import BackgroundTasks, Depends, Request
 from sqlalchemy import Select, select
 
+from stoopside.background import run_job
 from stoopside.database import SessionFactory
 from stoopside.mail.mailer import Mailer
 from stoopside.notifications.gateway import PushGateway
@@ -53,11 +54,11 @@ class Notifier:
 
     def notify_users(self, user_ids: Select[UUID] | list[UUID], notice: Notice) -> None:
         """Schedule `notice` for those of `user_ids` whose toggles allow its category."""
-        self.background_tasks.add_task(self._deliver_notice, user_ids, notice)
+        self.background_tasks.add_task(run_job, self._deliver_notice, user_ids, notice)
 
     def register_token(self, session_id: UUID, token: str) -> None:
         """Runs after the response, so that a request never holds two pooled connections."""
-        self.background_tasks.add_task(self.gateway.register, session_id, token)
+        self.background_tasks.add_task(run_job, self.gateway.register, session_id, token)
 
     def format_time(self, instant: datetime) -> str:
         """Format as "Saturday, January 16 at 10:00 AM" in the movement's time zone."""
@@ -76,7 +77,8 @@ class Notifier:
         if not recipients:
             return
         recipient_ids = [recipient.id for recipient in recipients]
-        await self.gateway.send(recipient_ids, notice.title, notice.body, notice.subject)
+        # A job of its own, so that the mail is sent even if the gateway fails.
+        await run_job(self.gateway.send, recipient_ids, notice.title, notice.body, notice.subject)
         if notice.send_email:
             await self._mail_notice([recipient.email for recipient in recipients], notice)
 

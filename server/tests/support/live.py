@@ -57,7 +57,9 @@ async def open_socket(live_url):
     async with AsyncExitStack() as stack:
 
         async def open_socket(account=None):
-            socket = LiveSocket(await stack.enter_async_context(connect(live_url, proxy=None)))
+            socket = LiveSocket(
+                await stack.enter_async_context(connect(live_url, proxy=None, compression=None))
+            )
             if account:
                 await socket.send_frame(type="auth", token=account.token)
                 await socket.send_frame(type="ping")

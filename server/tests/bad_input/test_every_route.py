@@ -1,0 +1,47 @@
+"""Damages one value of a valid request at a time, so that it gets as far as validation allows."""
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from tests.support.bad_values import (
+    SEEDED,
+    bad_values,
+    damaged_cursors,
+    list_locations,
+    replace_value,
+)
+from tests.support.operations import OPERATIONS
+
+
+def list_inputs(request):
+    locations = list_locations(request)
+    return [location for location in locations if len(location) > 1 or location == ("json",)]
+
+
+@pytest.mark.parametrize("operation", OPERATIONS, ids=str)
+async def test_undamaged_request_succeeds(organizer, known_values, operation):
+    """If a new route fails here, `known_values` lacks one of its ids or values."""
+    response = await operation.send_request(organizer, operation.build_valid_request(known_values))
+
+    assert response.is_success, response.text
+
+
+@pytest.mark.parametrize("operation", OPERATIONS, ids=str)
+@SEEDED
+@given(data=st.data())
+async def test_damaged_request_is_never_a_server_error(
+    organizer, lead, known_values, foreign_ids, operation, data
+):
+    request = operation.build_valid_request(known_values)
+    account = data.draw(st.sampled_from([organizer, organizer, lead]))
+    value = data.draw(bad_values | st.sampled_from(foreign_ids))
+
+    for location in list_inputs(request):
+        is_cursor = location == ("query", "cursor")
+        damaged_request = replace_value(
+            request, location, data.draw(damaged_cursors | bad_values) if is_cursor else value
+        )
+        response = await operation.send_request(account, damaged_request)
+
+        assert response.status_code < 500, location
