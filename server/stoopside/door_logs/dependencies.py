@@ -19,6 +19,12 @@ async def limit_concurrent_writes() -> AsyncIterator[None]:
         yield
 
 
+async def wait_for_queued_writes() -> None:
+    """The semaphore is first in, first out, so this returns once all earlier writes have begun."""
+    async with write_semaphore:
+        pass
+
+
 async def get_sync_state_filter(
     sync_state: Annotated[Literal["synced", "rejected"] | None, Query(alias="syncState")] = None,
 ) -> ColumnElement[bool]:

@@ -2,11 +2,13 @@ import asyncio
 import logging
 import time
 from collections.abc import Iterable
+from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
 from stoopside.buildings.queries import get_recent_versions, list_progress
 from stoopside.database import SessionFactory
+from stoopside.door_logs.dependencies import wait_for_queued_writes
 from stoopside.live.connection import LiveConnection, broadcast_frame
 from stoopside.live.schemas import InvalidateFrame, TotalFrame
 from stoopside.streets.service import list_street_progress
@@ -14,8 +16,7 @@ from stoopside.streets.service import list_street_progress
 logger = logging.getLogger(__name__)
 
 MIN_FRAME_INTERVAL_SECONDS = 0.025
-# The pause after a broadcast, relative to its duration. It leaves the worker time for requests.
-PAUSE_FACTOR = 1.0
+QUEUED_WRITES_TIMEOUT_SECONDS = 1
 RETRY_DELAY_SECONDS = 0.5
 # A row's changed_at precedes its commit, so each resynchronization overlaps the previous one.
 RESYNC_OVERLAP_SECONDS = 10
@@ -116,8 +117,11 @@ class CampaignChannel:
 
 
 async def _pause_after_sending() -> None:
+    """Leave requests as much time as the sending took, and more while logs are queued."""
     started_at = time.monotonic()
     # The connections' send tasks are already scheduled, so they finish before any timer fires.
     await asyncio.sleep(0.001)
     send_seconds = time.monotonic() - started_at
-    await asyncio.sleep(max(MIN_FRAME_INTERVAL_SECONDS, PAUSE_FACTOR * send_seconds))
+    await asyncio.sleep(max(MIN_FRAME_INTERVAL_SECONDS, send_seconds))
+    with suppress(TimeoutError):
+        await asyncio.wait_for(wait_for_queued_writes(), QUEUED_WRITES_TIMEOUT_SECONDS)
