@@ -35,6 +35,9 @@ class CampaignPlan:
 MAIN_PLAN = CampaignPlan(
     "Warm Homes Harlem", CampaignStatus.OPEN, range(112, 125), range(-12, 19), 10_000, 0.38
 )
+PAST_PLAN = CampaignPlan(
+    "Fix the Boilers", CampaignStatus.OPEN, range(119, 121), range(-90, -60), 1000, 0.5
+)
 OTHER_PLANS = [
     CampaignPlan("Buses for 116th", CampaignStatus.OPEN, range(115, 118), range(-5, 17), 2500, 0.2),
     CampaignPlan("Sunday Libraries", CampaignStatus.OPEN, range(122, 125), range(9, 38), 2000, 0),
@@ -47,10 +50,14 @@ async def seed_campaigns(session: AsyncSession, people: People) -> None:
     for plan in [MAIN_PLAN, *OTHER_PLANS]:
         await _seed_campaign(session, generator, plan, people)
 
+    # Closed after its logs are submitted, because a closed campaign rejects them.
+    past_campaign = await _seed_campaign(session, generator, PAST_PLAN, people)
+    past_campaign.status = CampaignStatus.CLOSED
+
 
 async def _seed_campaign(
     session: AsyncSession, generator: random.Random, plan: CampaignPlan, people: People
-) -> None:
+) -> Campaign:
     campaign = Campaign(
         name=plan.name,
         status=plan.status,
@@ -70,12 +77,14 @@ async def _seed_campaign(
         is_demo_team = plan is MAIN_PLAN and team_number == DEMO_TEAM_NUMBER
         member_count = team.capacity if team_number == FULL_TEAM_NUMBER else generator.randint(5, 8)
         users = [people.lead, people.volunteer] if is_demo_team else []
+        if plan is PAST_PLAN and team_number == 1:
+            users = [people.lead, people.volunteer]
         users += islice(available_users, member_count)
         await _add_members(session, team, users, has_lead=team_number != LEADERLESS_TEAM_NUMBER)
         progress = 0.15 if is_demo_team else plan.progress * generator.uniform(0.2, 2)
         visited_count = int(len(buildings) * progress)
         await seed_door_logs(
-            session, generator, users, buildings[:visited_count], plan.day_offsets[0]
+            session, generator, users, buildings[:visited_count], plan.day_offsets
         )
         if is_demo_team:
             await seed_recount(session, users[2], buildings[visited_count])
@@ -84,6 +93,7 @@ async def _seed_campaign(
             CampaignSignup(campaign_id=campaign.id, user_id=user.id)
             for user in [people.organizer, *islice(available_users, 13)]
         )
+    return campaign
 
 
 def _format_ordinal(street_number: int) -> str:
@@ -95,13 +105,14 @@ async def _create_team(
     session: AsyncSession, campaign: Campaign, team_number: int, street_number: int
 ) -> Team:
     corner = locate_point(street_number, 0)
+    days_to_end = (campaign.ends_on - get_local_date(0)).days
     team = Team(
         campaign_id=campaign.id,
         name=f"Team {team_number}",
         meet_place=f"{_format_ordinal(street_number)} St and {AVENUE_NAMES[0]}",
         meet_lat=corner.lat,
         meet_lng=corner.lng,
-        meet_at=get_local_time(count_days_to_next_saturday(), 10),
+        meet_at=get_local_time(min(count_days_to_next_saturday(), days_to_end), 10),
     )
     session.add(team)
     await session.flush()

@@ -21,9 +21,9 @@ async def seed_door_logs(
     generator: random.Random,
     users: list[User],
     buildings: list[Building],
-    first_day_offset: int,
+    campaign_day_offsets: range,
 ) -> None:
-    day_offsets = range(first_day_offset, 1)
+    day_offsets = [offset for offset in campaign_day_offsets if offset <= 0]
     day_weights = [4 if get_local_date(day).weekday() >= SATURDAY else 1 for day in day_offsets]
     logs_by_user = defaultdict(list)
     for index, building in enumerate(buildings):
