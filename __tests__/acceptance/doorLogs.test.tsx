@@ -143,7 +143,6 @@ it('subtracts a synced log that is undone', async () => {
 it('counts only the replacement of a log that was undone offline', async () => {
   const { phone } = await launchWithPendingLog();
   await undoLog(phone);
-  await phone.pressButton('Log more');
   await logDoors(phone, 9);
 
   await phone.setDeviceState({ isOnline: true });
@@ -180,4 +179,12 @@ it('asks before signing out with an unsent log', async () => {
   await phone.pressButton('Sign out');
 
   expect(await phone.findByText('1 log has not been sent')).toBeOnTheScreen();
+});
+
+it('does not confirm a rejected log as logged', async () => {
+  const { phone } = await launchAtBuilding();
+
+  await logDoors(phone, 12);
+
+  expect(await phone.findByRole('heading', { name: '12 doors not counted' })).toBeOnTheScreen();
 });

@@ -100,3 +100,26 @@ it('mails an announcement to the team', async () => {
     ),
   );
 });
+
+it('opens a recount from its notice in My Team', async () => {
+  const phone = await launchApp(lead);
+  await openMyTeam(phone);
+  await phone.findByText('Logs');
+  await submitLog(canvass.member, canvass.building, 12);
+
+  await phone.pressButton('1 log needs a recount');
+
+  expect(await phone.findByText('rejected – recount')).toBeOnTheScreen();
+});
+
+it("clears the author's notice when a rejected log is corrected", async () => {
+  const { id } = await submitLog(canvass.member, canvass.building, 12);
+  const phone = await launchApp(canvass.member);
+  await phone.pressTab('Door to Door');
+  await phone.findByText('1 of your logs was not counted');
+  await phone.findByText('Live');
+
+  await lead.api.patch(`/door-logs/${id}`, { knocked: 8, answered: 0, notHome: 0, refused: 0 });
+
+  await waitFor(() => expect(phone.queryByText('1 of your logs was not counted')).toBeNull());
+});

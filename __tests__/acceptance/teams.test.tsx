@@ -146,3 +146,25 @@ it('skips a building with an access status in Next', async () => {
 
   expect(await phone.findByRole('button', { name: 'Next: 146 West 120 Street' })).toBeOnTheScreen();
 });
+
+it('opens a closed campaign that the user took part in', async () => {
+  const { organizer, campaign, member } = await createCanvass();
+  await organizer.api.patch(`/campaigns/${campaign.id}`, { status: 'closed' });
+  const phone = await launchApp(member);
+
+  await openCampaign(phone);
+
+  expect(await phone.findByLabelText('West 120 Street, 0 of 20 doors')).toBeOnTheScreen();
+});
+
+it('offers to sign up on a building that the user cannot log yet', async () => {
+  await createCanvass();
+  const phone = await launchApp(await createAccount('Jo Chen'));
+  await openCampaign(phone);
+  await phone.pressButton(/^West 120 Street/);
+
+  await phone.pressButton(/^142 West 120 Street/);
+
+  await phone.findByText(/^Only the team/);
+  expect(phone.getByRole('button', { name: 'Sign up' })).toBeOnTheScreen();
+});

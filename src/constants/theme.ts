@@ -20,6 +20,7 @@ const lightColors = {
   background: '#FFFFFF',
   surface: '#FFFFFF',
   surfaceMuted: '#F3F4F6',
+  surfaceRaised: '#FFFFFF',
   border: '#E5E7EB',
   inputBorder: '#7F8795',
   text: '#111827',
@@ -46,6 +47,7 @@ const darkColors: Colors = {
   background: '#0B0F19',
   surface: '#151B2B',
   surfaceMuted: '#1F2637',
+  surfaceRaised: '#39435C',
   border: '#2B3448',
   inputBorder: '#737F99',
   text: '#F3F4F6',
@@ -103,6 +105,7 @@ export const avatarColors = [
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { input: 8, card: 12, hero: 16, tabBar: 20, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
 export const HEADER_HEIGHT = 56;
 
 export const fonts = {

@@ -1,11 +1,14 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak `message` when it appears or changes. */
+/** Has a screen reader speak `message` when it appears or changes, unless its screen is covered. */
 export function useAnnouncement(message: string | undefined): void {
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    if (message) {
+    const isCovered = navigation?.isFocused() === false;
+    if (message && !isCovered) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [navigation, message]);
 }

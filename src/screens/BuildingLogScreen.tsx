@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuildingMenuButton } from '../components/buildings/BuildingMenuButton';
 import { BuildingSummary } from '../components/buildings/BuildingSummary';
+import { CampaignActionBar } from '../components/campaigns/CampaignActionBar';
 import { BuildingHistory } from '../components/doorLogs/BuildingHistory';
 import { DoorLogForm } from '../components/doorLogs/DoorLogForm';
 import { Header } from '../components/ui/Header';
@@ -43,15 +44,18 @@ export function BuildingLogScreen({ navigation, route }: ScreenProps<'BuildingLo
       );
     }
     return (
-      <ScrollBody>
-        <BuildingSummary building={building} pendingCount={0} />
-        <NoticeRow
-          tone="neutral"
-          icon={Info}
-          message={isOpen ? t('buildings.otherTeam') : t('buildings.campaignNotOpen')}
-        />
-        <BuildingHistory buildingId={buildingId} />
-      </ScrollBody>
+      <>
+        <ScrollBody>
+          <BuildingSummary building={building} pendingCount={0} />
+          <NoticeRow
+            tone="neutral"
+            icon={Info}
+            message={isOpen ? t('buildings.otherTeam') : t('buildings.campaignNotOpen')}
+          />
+          <BuildingHistory buildingId={buildingId} />
+        </ScrollBody>
+        {campaign && isOpen && <CampaignActionBar campaign={campaign} />}
+      </>
     );
   }
 

@@ -52,6 +52,7 @@ export function ChoiceSheetScreen({ navigation, route }: ScreenProps<'ChoiceShee
 
   return (
     <FlatList
+      testID="choice-sheet"
       style={{ maxHeight }}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       nestedScrollEnabled

@@ -62,11 +62,16 @@ export function CorrectLogScreen({ navigation, route }: ScreenProps<'CorrectLog'
             })}
           />
         </RowGroup>
-        <DoorCountsInput counts={counts} onChange={setEditedCounts} />
+        <DoorCountsInput
+          counts={counts}
+          outcomesPrompt={t('lead.outcomesPrompt')}
+          onChange={setEditedCounts}
+        />
       </ScrollBody>
       <StickyBar>
         {counts.knocked > availableDoors && (
           <NoticeRow
+            isAnnounced
             tone="warning"
             icon={TriangleAlert}
             message={t('lead.room', { count: availableDoors })}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CampaignCard } from '../components/campaigns/CampaignCard';
 import { MyCampaignCard } from '../components/campaigns/MyCampaignCard';
+import { PastCampaigns } from '../components/campaigns/PastCampaigns';
 import { UncountedLogsNotice } from '../components/doorLogs/UncountedLogsNotice';
 import { EmptyState } from '../components/ui/EmptyState';
 import { TabHeader } from '../components/ui/Header';
@@ -16,7 +17,7 @@ import { useCampaigns } from '../hooks/campaigns/useCampaigns';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { Campaign } from '../services/api/campaigns';
 
-function OpenCampaigns({ campaigns }: { campaigns: Campaign[] }): ReactElement {
+function CampaignSections({ campaigns }: { campaigns: Campaign[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const refreshControl = usePullToRefresh();
@@ -48,6 +49,7 @@ function OpenCampaigns({ campaigns }: { campaigns: Campaign[] }): ReactElement {
           }}
         />
       )}
+      <PastCampaigns />
     </ScrollBody>
   );
 }
@@ -58,7 +60,7 @@ export function DoorToDoorScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title={t('tabs.DoorToDoor')} />} savedAt={query.dataUpdatedAt}>
       <QueryView query={query} skeleton={<Skeleton blockHeights={[228, 134, 134]} />}>
-        {campaigns => <OpenCampaigns campaigns={campaigns} />}
+        {campaigns => <CampaignSections campaigns={campaigns} />}
       </QueryView>
     </Screen>
   );

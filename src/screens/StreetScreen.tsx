@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BuildingRow } from '../components/buildings/BuildingRow';
+import { DoorProgress } from '../components/campaigns/DoorProgress';
 import { RowGroupItem } from '../components/ui/Card';
 import { Header } from '../components/ui/Header';
 import { List } from '../components/ui/List';
@@ -35,6 +36,9 @@ export function StreetScreen({ route }: ScreenProps<'Street'>): ReactElement {
                 <BuildingRow building={item} pendingCount={pendingDoors.get(item.id)} />
               </RowGroupItem>
             )}
+            ListHeaderComponent={
+              street && <DoorProgress knocked={street.doorsKnocked} total={street.doorTotal} />
+            }
             ListEmptyComponent={<GoneState />}
           />
         )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MemberAvatars } from '../components/teams/MemberAvatars';
 import { NextBuildingBar } from '../components/teams/NextBuildingBar';
 import { TeamMenuButton } from '../components/teams/TeamMenuButton';
 import { TeamOverview } from '../components/teams/TeamOverview';
@@ -17,6 +18,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
     <Screen
       header={
         <Header title={query.data?.name ?? t('teams.title')}>
+          {query.data && <MemberAvatars teamId={query.data.id} />}
           {query.data && <TeamMenuButton team={query.data} />}
         </Header>
       }

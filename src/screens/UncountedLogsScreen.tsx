@@ -6,6 +6,7 @@ import { RowGroupItem } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { List } from '../components/ui/List';
+import { Text } from '../components/ui/Text';
 import { Screen } from '../components/ui/Screen';
 import { useUncountedLogs } from '../hooks/doorLogs/useLogHistory';
 
@@ -32,6 +33,11 @@ export function UncountedLogsScreen(): ReactElement {
               <HistoryRow log={item} showsAddress />
             </RowGroupItem>
           )}
+          ListHeaderComponent={
+            <Text variant="meta" color="textMuted">
+              {t('doorLogs.uncountedHint')}
+            </Text>
+          }
         />
       )}
     </Screen>

@@ -9,7 +9,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import type { Petition } from '../../services/api/petitions';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { Column, Row } from '../ui/Layout';
+import { Column, Row, TextColumn } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { PetitionProgress } from './PetitionProgress';
@@ -35,13 +35,13 @@ export function PetitionCard({ petition }: { petition: Petition }): ReactElement
       onPress={() => navigation.navigate('PetitionDetail', { petitionId: id })}
     >
       <Card>
-        <Row wrap style={styles.heading}>
-          <Column gap="xs" style={styles.texts}>
+        <Row wrap={isSigned || isClosed} style={styles.heading}>
+          <TextColumn gap="xs" minWidth={160}>
             <Text variant="subsection">{title}</Text>
             <Text variant="meta" color="textMuted">
               {closing}
             </Text>
-          </Column>
+          </TextColumn>
           <Column gap="xs" style={styles.status}>
             {isSigned && <Chip label={t('petitions.signed')} tone="success" icon={Check} />}
             {isClosed && <Chip label={t('petitions.closed')} tone="neutral" />}
@@ -56,6 +56,5 @@ export function PetitionCard({ petition }: { petition: Petition }): ReactElement
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'flex-start' },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   status: { alignItems: 'flex-end' },
 });

@@ -3,14 +3,13 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { type PhoneLocation, useLocation } from '../../hooks/actions/useLocation';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { StreetAction } from '../../services/api/streetActions';
 import { sortByDistance } from '../../utils/distance';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Column, Row } from '../ui/Layout';
+import { Row, TextColumn } from '../ui/Layout';
 import { CardGap, List } from '../ui/List';
 import { MetaLine } from '../ui/MetaLine';
 import { QueryView, type ViewableQuery } from '../ui/QueryView';
@@ -22,12 +21,12 @@ function OrderNotice({ status, retryLocation, openSettings }: PhoneLocation): Re
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs">
-      <Column style={styles.order}>
+      <TextColumn minWidth={210}>
         <MetaLine
           icon={status === 'located' ? LocateFixed : CalendarDays}
           text={t(`streetActions.order.${status}`)}
         />
-      </Column>
+      </TextColumn>
       {status === 'denied' && (
         <Button
           label={t('common.openSettings')}
@@ -91,7 +90,3 @@ export function StreetActionList({ query, onShowPetitions }: Props): ReactElemen
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  order: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
-});

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Building } from '../../services/api/buildings';
-import { formatNumber } from '../../utils/text';
+import { DoorProgress } from '../campaigns/DoorProgress';
 import { Chip } from '../ui/Chip';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { NoticeRow } from '../ui/NoticeRow';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
 import { accessIcons } from './accessIcons';
 
 const statusTones = { todo: 'neutral', started: 'warning', done: 'success' } as const;
@@ -21,18 +19,18 @@ export function BuildingSummary({ building, pendingCount }: Props): ReactElement
   const { doorsKnocked, doorCount, status, accessStatus } = building;
   return (
     <Column gap="sm">
-      <Row spread wrap>
-        <Text variant="meta" color="textMuted">
-          <Text variant="section">{formatNumber(doorsKnocked)}</Text>{' '}
-          {t('buildings.ofDoorsKnocked', { count: doorCount })}
-        </Text>
-        {pendingCount > 0 ? (
-          <Chip label={t('buildings.pending', { count: pendingCount })} tone="warning" />
-        ) : (
-          <Chip label={t(`buildings.status.${status}`)} tone={statusTones[status]} />
-        )}
-      </Row>
-      <ProgressBar value={doorsKnocked} pendingValue={pendingCount} total={doorCount} />
+      <DoorProgress
+        knocked={doorsKnocked}
+        total={doorCount}
+        pendingCount={pendingCount}
+        trailing={
+          pendingCount > 0 ? (
+            <Chip label={t('buildings.pending', { count: pendingCount })} tone="warning" />
+          ) : (
+            <Chip label={t(`buildings.status.${status}`)} tone={statusTones[status]} />
+          )
+        }
+      />
       {accessStatus && (
         <NoticeRow
           tone="neutral"

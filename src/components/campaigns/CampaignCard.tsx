@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useSignUp } from '../../hooks/campaigns/useSignup';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -10,7 +10,7 @@ import type { Campaign } from '../../services/api/campaigns';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
-import { Row } from '../ui/Layout';
+import { Row, TextColumn } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { describeDates } from './campaignText';
 import { CampaignTotal } from './CampaignTotal';
@@ -24,7 +24,7 @@ export function CampaignCard({ campaign }: { campaign: Campaign }): ReactElement
   return (
     <Card style={styles.card}>
       <Row wrap>
-        <View style={styles.summary}>
+        <TextColumn minWidth={160}>
           <ListRow
             leading={<IconTile icon={DoorOpen} />}
             title={campaign.name}
@@ -32,7 +32,7 @@ export function CampaignCard({ campaign }: { campaign: Campaign }): ReactElement
             hasChevron={false}
             onPress={() => navigation.navigate('CampaignDetail', { campaignId: campaign.id })}
           />
-        </View>
+        </TextColumn>
         <Button
           label={t('campaigns.signUp')}
           accessibilityLabel={t('campaigns.signUpFor', { name: campaign.name })}
@@ -48,5 +48,4 @@ export function CampaignCard({ campaign }: { campaign: Campaign }): ReactElement
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, gap: spacing.xs },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

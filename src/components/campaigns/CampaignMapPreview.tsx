@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../contexts/ThemeContext';
 import type { Campaign } from '../../services/api/campaigns';
@@ -19,12 +19,13 @@ export const CampaignMapPreview = memo(({ campaignId, areaPolygon }: Props): Rea
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const height = useWindowDimensions().height * 0.35;
   return (
     <CampaignMap
       campaignId={campaignId}
       areaPolygon={areaPolygon}
       isInteractive={false}
-      style={styles.map}
+      style={[styles.map, { height }]}
     >
       <Touchable
         label={t('campaigns.expandMap')}
@@ -40,7 +41,7 @@ export const CampaignMapPreview = memo(({ campaignId, areaPolygon }: Props): Rea
 });
 
 const useStyles = createStyles(colors => ({
-  map: { height: 290, marginHorizontal: -spacing.lg, marginTop: -spacing.lg },
+  map: { marginHorizontal: -spacing.lg, marginTop: -spacing.lg },
   expandIcon: {
     alignSelf: 'flex-end',
     margin: spacing.md,

@@ -86,7 +86,7 @@ export function CampaignOverview({ campaign }: { campaign: Campaign }): ReactEle
               { value: 'teams', label: t('campaigns.teams') },
             ]}
           />
-          {segment === 'streets' && (
+          {segment === 'streets' && allItems.length > 0 && (
             <SearchField label={t('campaigns.searchStreets')} value={search} onChange={setSearch} />
           )}
         </Column>

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { radii, spacing } from '../../constants/theme';
-import { useAccount } from '../../contexts/AccountContext';
 import { createStyles } from '../../contexts/ThemeContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsLive } from '../../hooks/campaigns/useIsLive';
 import type { Campaign } from '../../services/api/campaigns';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Layout';
@@ -15,12 +13,11 @@ import { Text } from '../ui/Text';
 export function LiveBadge({ status }: Pick<Campaign, 'status'>): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOnline = useIsOnline();
-  const isConnected = useStore(useAccount().live.store, state => state.isConnected);
+  const isLive = useIsLive();
   if (status !== 'open') {
     return <Chip label={t(`campaigns.status.${status}`)} tone="neutral" />;
   }
-  return isOnline && isConnected ? (
+  return isLive ? (
     <Row style={styles.badge}>
       <View style={styles.dot} />
       <Text variant="chip" color="onLime" maxFontSizeMultiplier={1.4}>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLive } from '../../hooks/campaigns/useIsLive';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { Campaign } from '../../services/api/campaigns';
 import { TeamAvatar } from '../ui/Avatar';
@@ -22,11 +23,12 @@ export function MyCampaignCard({ campaign }: { campaign: Campaign }): ReactEleme
   const dateFormat = useDateFormat();
   const { id: campaignId, name, myTeam } = campaign;
   const dates = describeDates(campaign, dateFormat);
+  const labelParts = [name, dates, useIsLive() && t('campaigns.live'), describeTotal(campaign)];
 
   return (
     <HeroCard>
       <Touchable
-        label={`${name}, ${dates}, ${describeTotal(campaign)}`}
+        label={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('CampaignDetail', { campaignId })}
       >
         <Column gap="sm">

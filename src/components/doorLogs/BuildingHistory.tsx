@@ -3,12 +3,17 @@ import { useBuildingHistory } from '../../hooks/doorLogs/useLogHistory';
 import { RowGroup } from '../ui/Card';
 import { HistoryRow } from './HistoryRow';
 
-export function BuildingHistory({ buildingId }: { buildingId: string }): ReactElement | null {
+interface Props {
+  buildingId: string;
+  onUndo?: (logId: string) => void;
+}
+
+export function BuildingHistory({ buildingId, onUndo }: Props): ReactElement | null {
   const logs = useBuildingHistory(buildingId);
   return logs.length === 0 ? null : (
     <RowGroup>
       {logs.map(log => (
-        <HistoryRow key={log.id} log={log} />
+        <HistoryRow key={log.id} log={log} onUndo={onUndo} />
       ))}
     </RowGroup>
   );

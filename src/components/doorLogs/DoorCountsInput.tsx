@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { DoorCounts } from '../../services/api/doorLogs';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Column, Row, TextColumn } from '../ui/Layout';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 
@@ -25,11 +25,12 @@ function sumOutcomes({ answered, notHome, refused }: DoorCounts): number {
 
 interface Props {
   counts: DoorCounts;
+  outcomesPrompt: string;
   onChange: (counts: DoorCounts) => void;
 }
 
 /** Raising an outcome raises the doors knocked with it, so the counts are always valid. */
-export function DoorCountsInput({ counts, onChange }: Props): ReactElement {
+export function DoorCountsInput({ counts, outcomesPrompt, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -52,15 +53,15 @@ export function DoorCountsInput({ counts, onChange }: Props): ReactElement {
         onChange={knocked => changeCounts({ knocked })}
       />
       <Text variant="meta" color="textMuted">
-        {t('doorLogs.outcomesPrompt')}
+        {outcomesPrompt}
       </Text>
       <Card style={styles.outcomes}>
         {OUTCOMES.map(({ name, Icon }) => (
           <Row key={name} wrap>
             <Icon size={22} color={colors.primary} />
-            <Text aria-hidden variant="row" style={styles.outcomeName}>
-              {t(`doorLogs.${name}`)}
-            </Text>
+            <TextColumn aria-hidden minWidth={78}>
+              <Text variant="row">{t(`doorLogs.${name}`)}</Text>
+            </TextColumn>
             <Stepper
               label={t(`doorLogs.${name}`)}
               value={counts[name]}
@@ -77,5 +78,4 @@ export function DoorCountsInput({ counts, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   outcomes: { gap: 8, paddingVertical: 8 },
-  outcomeName: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useLogDoors } from '../../hooks/doorLogs/useLogDoors';
+import { useBuildingHistory } from '../../hooks/doorLogs/useLogHistory';
 import { usePendingDoors } from '../../hooks/doorLogs/useOutboxState';
 import { useIsWalkFinished, useNextBuilding } from '../../hooks/teams/useNextBuilding';
 import type { Building } from '../../services/api/buildings';
@@ -33,6 +34,7 @@ export function DoorLogForm({ building, onNext }: Props): ReactElement {
   const navigation = useNavigation();
   const [counts, setCounts] = useState(INITIAL_COUNTS);
   const logDoors = useLogDoors(building);
+  const savedLog = useBuildingHistory(building.id).find(log => log.id === logDoors.data);
   // Each submission gets a new log id, so a second tap before the next render would count twice.
   const isSubmitted = useRef(false);
   const pendingDoors = usePendingDoors();
@@ -55,6 +57,12 @@ export function DoorLogForm({ building, onNext }: Props): ReactElement {
     logDoors.reset();
   }
 
+  function handleUndo(logId: string): void {
+    if (logId === logDoors.data) {
+      resetForm();
+    }
+  }
+
   const nextButton = nextBuilding
     ? {
         label: t('teams.next', { address: nextBuilding.address }),
@@ -68,14 +76,22 @@ export function DoorLogForm({ building, onNext }: Props): ReactElement {
       <ScrollBody>
         <BuildingSummary building={building} pendingCount={pendingCount} />
         {logDoors.isSuccess ? (
-          <LogSavedCard knocked={counts.knocked} onLogMore={resetForm} />
+          <LogSavedCard
+            knocked={counts.knocked}
+            isRejected={savedLog?.syncState === 'rejected'}
+            onLogMore={resetForm}
+          />
         ) : (
           <>
             {!hasDoorsLeft(building, pendingDoors) && <Button variant="tinted" {...nextButton} />}
-            <DoorCountsInput counts={counts} onChange={setCounts} />
+            <DoorCountsInput
+              counts={counts}
+              outcomesPrompt={t('doorLogs.outcomesPrompt')}
+              onChange={setCounts}
+            />
           </>
         )}
-        <BuildingHistory buildingId={building.id} />
+        <BuildingHistory buildingId={building.id} onUndo={handleUndo} />
       </ScrollBody>
       {logDoors.isSuccess ? (
         <StickyBar>
@@ -85,6 +101,7 @@ export function DoorLogForm({ building, onNext }: Props): ReactElement {
         <StickyBar>
           {counts.knocked > remainingDoors && !logDoors.isPending && (
             <NoticeRow
+              isAnnounced
               tone="warning"
               icon={TriangleAlert}
               message={t('doorLogs.overcount', { count: remainingDoors })}

@@ -15,19 +15,23 @@ import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { describeAuthor, describeCorrection, getStateChip } from './logText';
 
+/** Moves the wide chip of a rejected log below its reason. */
+const MIN_REJECTION_WIDTH = 220;
+
 interface Props {
   log: HistoryLog;
   /** Names the building in place of the author. */
   showsAddress?: boolean;
+  onUndo?: (logId: string) => void;
 }
 
 /** A door log with its sync state. Its author can undo it. */
-export function HistoryRow({ log, showsAddress }: Props): ReactElement {
+export function HistoryRow({ log, showsAddress, onUndo }: Props): ReactElement {
   const { t } = useTranslation();
   const { userId } = useAccount();
   const overlays = useOverlays();
   const dateFormat = useDateFormat();
-  const undoLog = useUndoLog();
+  const undoLog = useUndoLog(onUndo);
   const isUndoPending = getUndoneLogIds(useOutboxState().entries).has(log.id);
   const doors = t('doorLogs.doors', { count: log.knocked });
   const title = `${doors} · ${showsAddress ? log.address : describeAuthor(log, userId)}`;
@@ -55,6 +59,7 @@ export function HistoryRow({ log, showsAddress }: Props): ReactElement {
         <ListRow
           title={title}
           subtitle={details.filter(Boolean).join(' · ')}
+          minTextWidth={log.rejectionReason ? MIN_REJECTION_WIDTH : undefined}
           trailing={
             isUndoPending ? (
               <Chip label={t('doorLogs.state.undoing')} tone="warning" icon={Clock} />

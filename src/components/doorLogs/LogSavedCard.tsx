@@ -1,5 +1,6 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,16 +13,23 @@ import { Text } from '../ui/Text';
 
 interface Props {
   knocked: number;
+  isRejected: boolean;
   onLogMore: () => void;
 }
 
-export function LogSavedCard({ knocked, onLogMore }: Props): ReactElement {
+export function LogSavedCard({ knocked, isRejected, onLogMore }: Props): ReactElement {
   const { t } = useTranslation();
-  const message = t('doorLogs.logged', { count: knocked });
+  const message = t(isRejected ? 'doorLogs.loggedButRejected' : 'doorLogs.logged', {
+    count: knocked,
+  });
   useAnnouncement(message);
   return (
     <Column gap="md" style={styles.card}>
-      <IconTile icon={DoorOpen} shape="circle" />
+      <IconTile
+        icon={isRejected ? TriangleAlert : DoorOpen}
+        tone={isRejected ? 'danger' : 'primary'}
+        shape="circle"
+      />
       <Text role="heading" variant="title" align="center">
         {message}
       </Text>

@@ -4,9 +4,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { MovementEvent } from '../../services/api/events';
 import { getEventPhase, isClosedPhase } from '../../utils/agenda';
 import { countDaysFromToday } from '../../utils/DateFormat';
@@ -19,7 +20,7 @@ import { PhaseChip } from './PhaseChip';
 import { RsvpButton } from './RsvpButton';
 
 /** Below this width, at the default text size, the RSVP button wraps under the summary. */
-const MIN_SUMMARY_WIDTH = 190;
+const MIN_SUMMARY_WIDTH = 160;
 
 function StartTime({ startsAt }: { startsAt: string }): ReactElement {
   const dateFormat = useDateFormat();
@@ -39,7 +40,7 @@ export function EventRow({ event, now }: { event: MovementEvent; now: number }):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dateFormat = useDateFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const phase = getEventPhase(event, now);
   const goingCount = t('events.goingCount', { count: event.goingCount });
   const endTime =

@@ -34,7 +34,7 @@ export function CommentRow({ comment, onPressOptions }: Props): ReactElement {
     <Row style={styles.row}>
       <Avatar id={userId} name={name} size={AVATAR_SIZE} />
       <Column fill>
-        <Column accessible style={styles.bubble}>
+        <Column accessible role="group" style={styles.bubble}>
           <Row wrap style={styles.byline}>
             <Text variant="label" style={styles.name}>
               {name}

@@ -13,7 +13,7 @@ export function PostByline({ post }: { post: Post }): ReactElement {
   const dateFormat = useDateFormat();
   const name = post.authorName || t('feed.noAuthor');
   return (
-    <Row accessible>
+    <Row accessible role="group">
       <Avatar id={post.authorId ?? name} name={name} size={32} />
       <Row fill wrap style={styles.texts}>
         <Text variant="label" style={styles.name}>

@@ -3,10 +3,8 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
-import { radii } from '../../constants/theme';
-import { createStyles } from '../../contexts/ThemeContext';
 import { useFileUpload } from '../../hooks/organizer/useFileUpload';
 import { useCachedFile } from '../../hooks/useCachedFile';
 import { describeError } from '../../i18n/describeError';
@@ -29,12 +27,14 @@ function ImagePreview({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const uri = useCachedFile(url, 'image').data;
   return (
-    <Image
-      alt={t('upload.imageAttached')}
-      source={{ uri }}
-      resizeMode="contain"
-      style={useStyles().image}
-    />
+    <Card>
+      <Image
+        alt={t('upload.imageAttached')}
+        source={{ uri }}
+        resizeMode="contain"
+        style={styles.image}
+      />
+    </Card>
   );
 }
 
@@ -101,6 +101,6 @@ export function FormFileField<Values extends FieldValues, Output>({
   );
 }
 
-const useStyles = createStyles(colors => ({
-  image: { height: 180, borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
-}));
+const styles = StyleSheet.create({
+  image: { height: 150 },
+});

@@ -36,6 +36,7 @@ export function RowReport({ preview }: { preview: ImportResult }): ReactElement 
         tone={skippedRowCount > 0 ? 'warning' : 'neutral'}
         icon={skippedRowCount > 0 ? TriangleAlert : Info}
         message={summary.join(', ')}
+        isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { Overview } from '../../services/api/overview';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -15,7 +16,7 @@ const MIN_TILE_WIDTH = 132;
 export function ManageGrid({ overview }: { overview: Overview }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   const openCount = t('organizer.openCount', { count: overview.openCampaigns.length });
   const draftCount = t('organizer.draftCount', { count: overview.draftCampaignCount });
   const tiles = [

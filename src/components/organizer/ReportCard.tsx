@@ -44,7 +44,7 @@ export function ReportCard({ comment }: { comment: ReportedComment }): ReactElem
           { label: t('moderation.reportCount', { count: comment.reportCount }), tone: 'danger' },
         ]}
       />
-      <Text>{comment.text}</Text>
+      <Text style={styles.text}>{comment.text}</Text>
       <Button
         label={t('moderation.remove')}
         variant="destructive"
@@ -76,4 +76,5 @@ export function ReportCard({ comment }: { comment: ReportedComment }): ReactElem
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, gap: spacing.sm },
+  text: { marginBottom: spacing.sm },
 });

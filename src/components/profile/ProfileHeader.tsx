@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Layout';
+import { Row, TextColumn } from '../ui/Layout';
 import { MetaLine } from '../ui/MetaLine';
 import { Text } from '../ui/Text';
 
@@ -17,13 +16,13 @@ export function ProfileHeader(): ReactElement {
   return (
     <Row wrap gap="md">
       <Avatar id={id} name={displayName} size={64} />
-      <Column style={styles.details}>
+      <TextColumn minWidth={130}>
         <Text variant="section">{displayName}</Text>
         <Text variant="meta" color="textMuted">
           {email}
         </Text>
         {neighbourhood ? <MetaLine icon={MapPin} text={neighbourhood} /> : null}
-      </Column>
+      </TextColumn>
       <Button
         label={t('profile.edit')}
         accessibilityLabel={t('profile.editTitle')}
@@ -34,7 +33,3 @@ export function ProfileHeader(): ReactElement {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-});

@@ -7,7 +7,7 @@ import type { Results } from '../../services/api/planning';
 import { formatNumber } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Column, Row, TextColumn } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 const MAX_BAR_COUNT = 28;
@@ -64,8 +64,8 @@ export function DailyDoorsCard({ results }: { results: Results }): ReactElement 
 
   return (
     <Card>
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <TextColumn minWidth={160}>
           <Text role="heading" variant="row">
             {t('results.doorsPerDay')}
           </Text>
@@ -74,7 +74,7 @@ export function DailyDoorsCard({ results }: { results: Results }): ReactElement 
               ? t('results.over')
               : t('results.pace', { count: doorsPerDayNeeded })}
           </Text>
-        </Column>
+        </TextColumn>
         {results.doorsKnocked > 0 && (
           <Button
             variant="link"

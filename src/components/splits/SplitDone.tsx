@@ -2,7 +2,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenCampaign } from '../../hooks/planning/useSplit';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Campaign } from '../../services/api/campaigns';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -18,10 +17,10 @@ export function SplitDone({ campaign, teamCount, onClose }: Props): ReactElement
   const { t } = useTranslation();
   const opening = useOpenCampaign(campaign.id);
   const message = t(`splits.doneMessage.${campaign.status}`, { name: campaign.name });
-  useAnnouncement(message);
   return (
     <>
       <EmptyState
+        isAnnounced
         icon={CircleCheck}
         title={t('splits.doneTitle', { count: teamCount })}
         message={message}

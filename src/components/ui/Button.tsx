@@ -30,6 +30,7 @@ export interface ButtonProps {
   isLoading?: boolean;
   isDisabled?: boolean;
   isSelected?: boolean;
+  isExpanded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +45,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   isSelected,
+  isExpanded,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -58,6 +60,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
       aria-selected={isSelected}
+      aria-expanded={isExpanded}
       style={[
         styles.button,
         variant !== 'link' && styles[size],
@@ -87,7 +90,7 @@ export function Button({
 
 const useStyles = createStyles(colors => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  regular: { minHeight: 48, paddingHorizontal: 20, paddingVertical: spacing.xs },
+  regular: { minHeight: 48, paddingHorizontal: 20, paddingVertical: spacing.sm },
   compact: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   outlined: { borderWidth: 1, borderColor: colors.inputBorder },
   content: { gap: 6, maxWidth: '100%' },

@@ -15,5 +15,5 @@ export function ButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 10 },
 });

@@ -65,7 +65,7 @@ export function ConfirmDialog(): ReactElement | null {
 
 const useStyles = createStyles(colors => ({
   dialog: {
-    width: 304,
+    width: 288,
     padding: 0,
     margin: 0,
     borderRadius: radii.tabBar,

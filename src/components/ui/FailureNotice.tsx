@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describeError } from '../../i18n/describeError';
 import { ApiError } from '../../services/api/errors';
 import { Button } from './Button';
@@ -16,11 +15,9 @@ export function FailureNotice({
   onRetry: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const message = describeError(error);
-  useAnnouncement(message);
   return (
     <>
-      <NoticeRow tone="danger" icon={CircleAlert} message={message} />
+      <NoticeRow tone="danger" icon={CircleAlert} message={describeError(error)} isAnnounced />
       {!(error instanceof ApiError) && (
         <Button variant="tinted" label={t('common.retry')} onPress={onRetry} />
       )}

@@ -30,6 +30,7 @@ interface HeaderProps {
 /** The header of an inner screen. */
 export function Header({ title, onBack, children }: HeaderProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <HeaderBar>
@@ -38,7 +39,7 @@ export function Header({ title, onBack, children }: HeaderProps): ReactElement {
         icon={ChevronLeft}
         onPress={onBack ?? navigation.goBack}
       />
-      <Column fill>
+      <Column fill style={styles.title}>
         {title ? (
           <Text role="heading" variant="section" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
@@ -78,5 +79,6 @@ export function TabHeader({
 const useStyles = createStyles(colors => ({
   header: { borderBottomWidth: 1, borderColor: colors.border },
   bar: { minHeight: HEADER_HEIGHT, gap: 0, paddingHorizontal: spacing.xs },
+  title: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
   tabTitle: { paddingHorizontal: spacing.md },
 }));

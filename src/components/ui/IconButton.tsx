@@ -12,6 +12,8 @@ interface Props {
   color?: ColorName;
   background?: ColorName;
   isDisabled?: boolean;
+  /** Makes the button a switch. */
+  isChecked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,12 +24,15 @@ export function IconButton({
   color = 'text',
   background = 'transparent',
   isDisabled,
+  isChecked,
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
+      role={isChecked === undefined ? 'button' : 'switch'}
       label={label}
+      aria-checked={isChecked}
       onPress={() => onPress()}
       disabled={isDisabled}
       style={[

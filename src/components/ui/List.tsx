@@ -26,7 +26,7 @@ export function CardGap(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, paddingBottom: spacing.xl * 1.5 },
+  content: { flexGrow: 1, padding: spacing.lg, paddingBottom: spacing.xl * 1.5 },
   header: { paddingBottom: spacing.md },
   gap: { height: spacing.md },
 });

@@ -5,7 +5,7 @@ import type { IconComponent } from '../../constants/icon';
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Chip, type ChipProps } from './Chip';
-import { Column, Row } from './Layout';
+import { Row, TextColumn } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,6 +20,8 @@ interface Props {
   leading?: ReactNode;
   /** A control is reachable here only in a row that has no `onPress`. */
   trailing?: ReactNode;
+  /** Below this width of the texts, `chips` and `trailing` move under them. */
+  minTextWidth?: number;
   onPress?: () => void;
   hasChevron?: boolean;
   isDestructive?: boolean;
@@ -34,6 +36,7 @@ export function ListRow({
   icon: Icon,
   leading,
   trailing,
+  minTextWidth = 110,
   onPress,
   hasChevron = Boolean(onPress),
   isDestructive,
@@ -46,7 +49,7 @@ export function ListRow({
       {Icon && <Icon size={22} color={isDestructive ? colors.danger : colors.primary} />}
       {leading}
       <Row fill wrap style={styles.body}>
-        <Column style={styles.texts}>
+        <TextColumn minWidth={minTextWidth}>
           <Text variant="row" color={isDestructive ? 'danger' : 'text'}>
             {title}
           </Text>
@@ -55,7 +58,7 @@ export function ListRow({
               {subtitle}
             </Text>
           ) : null}
-        </Column>
+        </TextColumn>
         {shownChips.map(chip => (
           <Chip key={chip.label} {...chip} />
         ))}
@@ -91,6 +94,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   body: { rowGap: spacing.xs },
-  // Below this basis, `trailing` wraps under the texts.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../../constants/icon';
-import type { ColorName } from '../../constants/theme';
+import { type ColorName, typography } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -14,9 +15,12 @@ interface Props {
 
 export function MetaLine({ icon: Icon, text, color = 'textMuted' }: Props): ReactElement {
   const { colors } = useTheme();
+  const lineHeight = typography.meta.lineHeight * useFontScale();
   return (
     <Row style={styles.line}>
-      <Icon size={16} color={colors[color]} />
+      <Row style={{ height: lineHeight }}>
+        <Icon size={16} color={colors[color]} />
+      </Row>
       <Text variant="meta" color={color} style={styles.text}>
         {text}
       </Text>
@@ -25,6 +29,6 @@ export function MetaLine({ icon: Icon, text, color = 'textMuted' }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  line: { gap: 6 },
+  line: { gap: 6, alignItems: 'flex-start' },
   text: { flex: 1 },
 });

@@ -7,6 +7,7 @@ export function NoMatches(): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
+      isAnnounced
       icon={SearchX}
       title={t('common.noMatches')}
       message={t('common.noMatchesMessage')}

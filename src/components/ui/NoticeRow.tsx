@@ -1,9 +1,11 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../../constants/icon';
 import { radii, spacing, type Tone, tones } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,24 +14,36 @@ interface Props {
   message: string;
   icon: IconComponent;
   tone: Tone;
+  /** For a notice that appears in response to input. */
+  isAnnounced?: boolean;
+  isExpanded?: boolean;
   onPress?: () => void;
 }
 
 /** A tinted line that needs the user's attention. */
-export function NoticeRow({ message, icon: Icon, tone, onPress }: Props): ReactElement {
+export function NoticeRow({
+  message,
+  icon: Icon,
+  tone,
+  isAnnounced,
+  isExpanded,
+  onPress,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  useAnnouncement(isAnnounced ? message : undefined);
+  const Chevron = isExpanded ? ChevronDown : ChevronRight;
   const content = (
     <Row style={[styles.row, { backgroundColor: colors[background] }]}>
       <Icon size={20} color={colors[foreground]} />
       <Text variant="label" color={foreground} style={styles.message}>
         {message}
       </Text>
-      {onPress && <ChevronRight size={20} color={colors[foreground]} />}
+      {onPress && <Chevron size={20} color={colors[foreground]} />}
     </Row>
   );
   return onPress ? (
-    <Touchable label={message} onPress={() => onPress()}>
+    <Touchable label={message} aria-expanded={isExpanded} onPress={() => onPress()}>
       {content}
     </Touchable>
   ) : (

@@ -26,6 +26,7 @@ export function GoneState({ message }: { message?: string }): ReactElement {
   const navigation = useNavigation();
   return (
     <EmptyState
+      isAnnounced
       icon={CircleSlash}
       title={t('failure.goneTitle')}
       message={message ?? t('errors.not_found')}
@@ -50,6 +51,7 @@ export function QueryView<Data>({ query, skeleton, children }: Props<Data>): Rea
   }
   return (
     <EmptyState
+      isAnnounced
       icon={query.error instanceof OfflineError ? CloudOff : CircleAlert}
       title={t('failure.loadTitle')}
       message={describeError(query.error)}

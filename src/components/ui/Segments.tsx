@@ -56,5 +56,5 @@ const useStyles = createStyles(colors => ({
   },
   segment: { flex: 1, minHeight: 46, paddingVertical: spacing.xs },
   face: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.card },
-  selectedFace: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  selectedFace: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

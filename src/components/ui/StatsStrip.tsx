@@ -12,6 +12,7 @@ interface Props {
 
 export function StatsStrip({ stats }: Props): ReactElement {
   const styles = useStyles();
+  const hasWideValue = stats.some(({ value }) => value >= 100_000);
   return (
     <Card style={styles.strip}>
       {stats.map(({ value, label }, index) => (
@@ -21,7 +22,11 @@ export function StatsStrip({ stats }: Props): ReactElement {
           aria-label={`${formatNumber(value)} ${label}`}
           style={[styles.stat, index > 0 && styles.divided]}
         >
-          <Text variant="section" align="center" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant={hasWideValue ? 'row' : 'section'}
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
             {formatNumber(value)}
           </Text>
           <Text variant="meta" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { type ColorName, type TextVariant, typography } from '../../constants/theme';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 
 export interface Props extends TextProps {
@@ -19,7 +24,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import type { IconComponent } from '../../constants/icon';
-import { fonts, spacing } from '../../constants/theme';
+import { fonts, MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../contexts/ThemeContext';
 import { Field, FieldBox } from './Field';
 
@@ -34,7 +34,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);

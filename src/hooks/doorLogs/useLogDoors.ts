@@ -4,22 +4,20 @@ import { useAccount } from '../../contexts/AccountContext';
 import type { Building } from '../../services/api/buildings';
 import type { DoorCounts } from '../../services/api/doorLogs';
 
-/** Succeeds once the log is stored on the phone. The outbox sends it. */
-export function useLogDoors(building: Building): UseMutationResult<void, Error, DoorCounts> {
+/** Resolves to the log's id once it is stored on the phone. The outbox sends it. */
+export function useLogDoors(building: Building): UseMutationResult<string, Error, DoorCounts> {
   const { outbox } = useAccount();
   return useMutation({
-    mutationFn: counts =>
-      outbox.addEntry({
+    async mutationFn(counts) {
+      const id = uuid.v4();
+      await outbox.addEntry({
         kind: 'doorLog',
-        log: {
-          ...counts,
-          id: uuid.v4(),
-          buildingId: building.id,
-          loggedAt: new Date().toISOString(),
-        },
+        log: { ...counts, id, buildingId: building.id, loggedAt: new Date().toISOString() },
         campaignId: building.campaignId,
         address: building.address,
-      }),
+      });
+      return id;
+    },
     meta: { showsOwnError: true },
   });
 }

@@ -10,7 +10,7 @@ export interface LocalSearch<Item> {
 
 /** Searches a list that the phone holds whole. */
 export function useLocalSearch<FieldName extends string, Item extends Record<FieldName, string>>(
-  query: UseQueryResult<Item[]>,
+  query: LocalSearch<Item>['query'],
   fieldName: FieldName,
 ): LocalSearch<Item> {
   const { data: items, error, isStale, dataUpdatedAt, refetch } = query;

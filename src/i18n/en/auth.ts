@@ -12,7 +12,7 @@ export const authStrings = {
     consentPrivacy: 'privacy notice',
     checkEmail: 'Check your email',
     codeSentTo: 'We sent a 6-digit code to ',
-    codeLifetime: '. It works for 10 minutes.',
+    codeLifetime: '.\nIt works for 10 minutes.',
     code: '6-digit code',
     incompleteCode: 'Enter all 6 digits.',
     wrongCode_zero: "That code isn't right, and it was the last try. Sign-in is locked for now.",

@@ -37,7 +37,7 @@ export const commonStrings = {
     savedOn: 'showing what was saved on {{day}}',
   },
   failure: {
-    offline: "You're offline. Connect and try again.",
+    offline: "You're offline, or Stoopside can't be reached. Try again in a moment.",
     unexpected: 'Something went wrong. Please try again.',
     loadTitle: "Couldn't load this",
     goneTitle: 'No longer here',

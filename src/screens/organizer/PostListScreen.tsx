@@ -18,11 +18,11 @@ export function PostListScreen({ navigation }: ScreenProps<'PostList'>): ReactEl
       renderRow={({ id, title, publishedAt, likeCount, commentCount }) => (
         <ListRow
           title={title}
-          subtitle={t('records.post.counts', {
-            day: dateFormat.formatDay(publishedAt),
-            likeCount,
-            commentCount,
-          })}
+          subtitle={[
+            dateFormat.formatDay(publishedAt),
+            t('records.post.likes', { count: likeCount }),
+            t('records.post.comments', { count: commentCount }),
+          ].join(' · ')}
           onPress={() => navigation.navigate('PostForm', { id })}
         />
       )}

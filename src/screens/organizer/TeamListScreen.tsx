@@ -6,14 +6,21 @@ import { ListRow } from '../../components/ui/ListRow';
 import { useLocalSearch } from '../../hooks/organizer/useLocalSearch';
 import { useTeams } from '../../hooks/teams/useTeams';
 import type { ScreenProps } from '../../navigation/stack';
+import type { Team } from '../../services/api/teams';
+
+function compareLeaderlessFirst(a: Team, b: Team): number {
+  return Number(a.leadCount > 0) - Number(b.leadCount > 0);
+}
 
 export function TeamListScreen({ navigation, route }: ScreenProps<'TeamList'>): ReactElement {
   const { campaignId } = route.params;
   const { t } = useTranslation();
+  const query = useTeams(campaignId);
+  const teams = query.data && [...query.data].sort(compareLeaderlessFirst);
   return (
     <RecordListScreen
       kind="team"
-      source={useLocalSearch(useTeams(campaignId), 'name')}
+      source={useLocalSearch({ ...query, data: teams }, 'name')}
       action={{
         label: t('records.team.new'),
         onPress: () => navigation.navigate('TeamForm', { campaignId }),
