@@ -47,6 +47,10 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
       env,
     },
-    { command: 'npx vite --config dev/preview/vite.config.mts', url: previewUrl, env },
+    {
+      command: 'npx vite build dev/preview --logLevel error && npx vite preview dev/preview',
+      url: `${previewUrl}/phone.html`,
+      env,
+    },
   ],
 });

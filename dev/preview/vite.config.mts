@@ -48,6 +48,13 @@ export default defineConfig({
     include: ['react/jsx-runtime'],
     rolldownOptions: { resolve: { extensions } },
   },
+  // The browser tests open a page each, and one bundle loads much faster than unbundled modules.
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    rolldownOptions: { input: `${import.meta.dirname}/phone.html` },
+  },
+  preview: { port: Number(PREVIEW_PORT) },
   server: {
     // Always loopback, because /control reveals sign-in codes.
     host: '127.0.0.1',

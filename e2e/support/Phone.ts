@@ -1,9 +1,13 @@
 import { expect, type Page } from '@playwright/test';
+import { SESSION_USER_KEY } from '../../src/services/runtime/storageKeys';
+
+export const VIEWPORT = { width: 390, height: 800 };
+export const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 const SCREENSHOT_VARIANTS = [
-  { name: 'dark', scheme: 'dark', width: 390, height: 800 },
-  { name: 'narrow', scheme: 'light', width: 320, height: 640 },
-  { name: 'light', scheme: 'light', width: 390, height: 800 },
+  { variant: 'dark', scheme: 'dark', viewport: VIEWPORT },
+  { variant: 'narrow', scheme: 'light', viewport: NARROW_VIEWPORT },
+  { variant: 'light', scheme: 'light', viewport: VIEWPORT },
 ];
 
 /** Drives the app in the browser preview. Covered screens stay in the DOM, so lookups skip them. */
@@ -58,26 +62,63 @@ export class Phone {
     await this.enterText('6-digit code', await this.requestCode(email));
   }
 
-  /** Saves screenshots/VARIANT/NAME.png for each variant, once nothing is loading. */
-  async captureScreen(name, { isLoading = false } = {}) {
-    if (!isLoading) {
-      await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  /** With `email`, the app starts with a stored session. Unlike `signIn`, that has no rate limit. */
+  async launchApp(email?) {
+    const phoneName = String(this.page.context().pages().indexOf(this.page) + 1);
+    if (email) {
+      const response = await this.page.request.post('/control/accounts', { data: { email } });
+      const { token, user } = await response.json();
+      await this.page.addInitScript(items => Object.assign(localStorage, items), {
+        [`${phoneName}/keychain`]: JSON.stringify([['token', token]]),
+        [`${phoneName}/storage`]: JSON.stringify([[SESSION_USER_KEY, JSON.stringify(user)]]),
+      });
     }
-    for (const { name: variant, scheme, width, height } of SCREENSHOT_VARIANTS) {
-      await this.page.setViewportSize({ width, height });
-      await this.setDeviceState({ scheme });
-      await this.saveStableScreenshot(`screenshots/${variant}/${name}.png`);
+    await this.page.goto(`/phone.html?phone=${phoneName}`);
+  }
+
+  async performSteps(steps) {
+    for (const step of steps) {
+      if (step.tab) {
+        await this.pressTab(step.tab);
+      } else if (step.field) {
+        await this.enterText(step.field, step.text);
+      } else if (step.device) {
+        await this.setDeviceState(step.device);
+      } else {
+        await this.pressButton(step);
+      }
     }
   }
 
-  private async saveStableScreenshot(path) {
+  getSkeletons() {
+    return this.page.getByRole('progressbar', { name: 'Loading' });
+  }
+
+  async waitUntilLoaded() {
+    await expect(this.page.getByRole('heading').first()).toBeVisible();
+    await expect(this.getSkeletons().or(this.page.locator('[aria-busy=true]'))).toHaveCount(0);
+  }
+
+  /** Saves screenshots/VARIANT/NAME.png for each variant, once nothing is loading. */
+  async captureScreen(name) {
+    await this.waitUntilLoaded();
+    for (const { variant, scheme, viewport } of SCREENSHOT_VARIANTS) {
+      await this.page.setViewportSize(viewport);
+      await this.setDeviceState({ scheme });
+      await this.saveScreenshot(variant, name);
+    }
+  }
+
+  /** Saves screenshots/DIRECTORY/NAME.png once two consecutive images are equal. */
+  async saveScreenshot(directory, name) {
+    const path = `screenshots/${directory}/${name}.png`;
     let previousImage;
     const isUnchanged = async () => {
-      const image = await this.page.screenshot({ path });
+      const image = await this.page.screenshot({ path, animations: 'disabled' });
       const isEqual = Boolean(previousImage?.equals(image));
       previousImage = image;
       return isEqual;
     };
-    await expect.poll(isUnchanged, { intervals: [150] }).toBe(true);
+    await expect.poll(isUnchanged, { intervals: [50] }).toBe(true);
   }
 }

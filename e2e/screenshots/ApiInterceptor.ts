@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import type { Phone } from '../support/Phone';
+
+/** Changes what a phone's GET requests receive. Other requests always reach the server. */
+export class ApiInterceptor {
+  private handleRoute = route => route.continue();
+  private reviver;
+  private readonly suspendedRoutes = [];
+  private readonly pendingRequests = new Set();
+
+  constructor(private readonly phone: Phone) {}
+
+  async install() {
+    const { page } = this.phone;
+    page.on('requestfinished', request => this.pendingRequests.delete(request));
+    page.on('requestfailed', request => this.pendingRequests.delete(request));
+    await page.route('/api/**', route => {
+      this.pendingRequests.add(route.request());
+      return route.request().method() === 'GET' ? this.handleRoute(route) : route.continue();
+    });
+    await page.routeWebSocket(/\/live$/, socket => {
+      socket
+        .connectToServer()
+        .onMessage(frame => socket.send(JSON.stringify(JSON.parse(frame, this.reviver))));
+    });
+  }
+
+  suspendRequests() {
+    this.handleRoute = route => this.suspendedRoutes.push(route);
+  }
+
+  /** Also fails the suspended requests. */
+  async failRequests() {
+    this.handleRoute = route => route.fulfill({ status: 500 });
+    await Promise.all(this.suspendedRoutes.splice(0).map(this.handleRoute));
+    await this.waitUntilIdle();
+  }
+
+  async restoreResponses() {
+    this.reviver = undefined;
+    this.handleRoute = route => route.continue();
+    await this.refetchQueries();
+  }
+
+  /** `reviver` is applied to each response and live frame as in `JSON.parse`. */
+  async transformResponses(reviver) {
+    this.reviver = reviver;
+    this.handleRoute = async route => {
+      const response = await route.fetch();
+      const isJson = response.headers()['content-type'] === 'application/json';
+      const json = isJson ? JSON.parse(await response.text(), reviver) : undefined;
+      await route.fulfill({ response, json });
+    };
+    await this.refetchQueries();
+  }
+
+  waitUntilIdle() {
+    return expect.poll(() => this.pendingRequests.size, { intervals: [25] }).toBe(0);
+  }
+
+  /** The app refetches every active query when it returns to the foreground. */
+  private async refetchQueries() {
+    await this.phone.setDeviceState({ isForeground: false });
+    await this.phone.setDeviceState({ isForeground: true });
+    await this.phone.page.evaluate(() => new Promise(requestAnimationFrame));
+    await this.waitUntilIdle();
+  }
+}
