@@ -83,9 +83,7 @@ async def _seed_campaign(
         await _add_members(session, team, users, has_lead=team_number != LEADERLESS_TEAM_NUMBER)
         progress = 0.15 if is_demo_team else plan.progress * generator.uniform(0.2, 2)
         visited_count = int(len(buildings) * progress)
-        await seed_door_logs(
-            session, generator, users, buildings[:visited_count], plan.day_offsets
-        )
+        await seed_door_logs(session, generator, users, buildings[:visited_count], plan.day_offsets)
         if is_demo_team:
             await seed_recount(session, users[2], buildings[visited_count])
     if plan is MAIN_PLAN:

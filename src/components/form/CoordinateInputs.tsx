@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/RuntimeContext';
 import type { TypedPoint } from '../../utils/typedNumbers';
-import { Column, Row } from '../ui/Layout';
+import { Row, TextColumn } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 
 interface Props {
@@ -15,8 +15,8 @@ export function CoordinateInputs({ value, onChange }: Props): ReactElement {
   // The decimal pad has no minus sign.
   const keyboardType = useDevice().platform === 'ios' ? 'numbers-and-punctuation' : 'numeric';
   return (
-    <Row gap="md">
-      <Column fill>
+    <Row wrap gap="md">
+      <TextColumn minWidth={120}>
         <TextField
           label={t('place.latitude')}
           value={value.lat}
@@ -24,8 +24,8 @@ export function CoordinateInputs({ value, onChange }: Props): ReactElement {
           keyboardType={keyboardType}
           returnKeyType="done"
         />
-      </Column>
-      <Column fill>
+      </TextColumn>
+      <TextColumn minWidth={120}>
         <TextField
           label={t('place.longitude')}
           value={value.lng}
@@ -33,7 +33,7 @@ export function CoordinateInputs({ value, onChange }: Props): ReactElement {
           keyboardType={keyboardType}
           returnKeyType="done"
         />
-      </Column>
+      </TextColumn>
     </Row>
   );
 }
