@@ -7,6 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { TabList } from '../components/ui/TabList';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { radii, spacing } from '../constants/theme';
@@ -30,10 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { colors } = useTheme();
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
-    >
+    <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {TABS.map(({ name, Icon }, index) => {
         const isSelected = state.index === index;
         const isRaised = name === 'DoorToDoor';
@@ -65,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { BuildingMenuButton } from '../components/buildings/BuildingMenuButton';
 import { BuildingSummary } from '../components/buildings/BuildingSummary';
 import { CampaignActionBar } from '../components/campaigns/CampaignActionBar';
@@ -16,6 +17,7 @@ import { useCampaignBuildings, useTeamBuildings } from '../hooks/buildings/useBu
 import { useCampaign } from '../hooks/campaigns/useCampaigns';
 import { useTeamAccess } from '../hooks/teams/useTeamAccess';
 import type { ScreenProps } from '../navigation/stack';
+import type { Building } from '../services/api/buildings';
 
 export function BuildingLogScreen({ navigation, route }: ScreenProps<'BuildingLog'>): ReactElement {
   const { campaignId, teamId, buildingId } = route.params;
@@ -30,18 +32,18 @@ export function BuildingLogScreen({ navigation, route }: ScreenProps<'BuildingLo
   const access = useTeamAccess(campaign, building?.teamId ?? null);
   const isOpen = campaign?.status === 'open';
 
+  function showBuilding({ id, address }: Building): void {
+    navigation.setParams({ buildingId: id });
+    // The screen stays the same, so a screen reader would not speak its new title.
+    AccessibilityInfo.announceForAccessibility(address);
+  }
+
   function renderBuilding(): ReactElement {
     if (!building) {
       return <GoneState />;
     }
     if (isOpen && access.canCanvass) {
-      return (
-        <DoorLogForm
-          key={buildingId}
-          building={building}
-          onNext={next => navigation.setParams({ buildingId: next.id })}
-        />
-      );
+      return <DoorLogForm key={buildingId} building={building} onNext={showBuilding} />;
     }
     return (
       <>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { createStyles } from '../../contexts/ThemeContext';
+import { TabList } from './TabList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,7 +19,7 @@ export function Segments<Value extends string>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -43,7 +44,7 @@ export function Segments<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
