@@ -48,7 +48,9 @@ export default defineConfig({
       env,
     },
     {
-      command: 'npx vite build dev/preview --logLevel error && npx vite preview dev/preview',
+      // The preview is silent because its proxy logs an error for each page that a test closes.
+      command:
+        'npx vite build dev/preview --logLevel error && npx vite preview dev/preview --logLevel silent',
       url: `${previewUrl}/phone.html`,
       env,
     },
