@@ -20,7 +20,7 @@ import { PhaseChip } from './PhaseChip';
 import { RsvpButton } from './RsvpButton';
 
 /** Below this width, at the default text size, the RSVP button wraps under the summary. */
-const MIN_SUMMARY_WIDTH = 160;
+const MIN_SUMMARY_WIDTH = 190;
 
 function StartTime({ startsAt }: { startsAt: string }): ReactElement {
   const dateFormat = useDateFormat();
