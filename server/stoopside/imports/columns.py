@@ -86,8 +86,9 @@ def _find_address_columns(samples: Samples) -> tuple[list[str], list[str], list[
                 return [name], [name], []
         street = street or _find_columns(samples, headers.ADDRESS)
     suffix = _find_columns(samples, *headers.SUFFIX_PARTS)
-    # Some American registers call the "St" of "Main St" the suffix.
-    street_type = [name for name in suffix if _has_street_types(samples[name])]
+    # Some American registers call the "St" of "Main St" the suffix, or just the type.
+    type_candidates = suffix + _match_headers(samples, ["type"])
+    street_type = [name for name in type_candidates if _has_street_types(samples[name])]
     if street and headers.normalize_header(street[0]) not in headers.FULL_STREET:
         before = _find_columns(samples, *headers.STREET_PARTS_BEFORE)
         after = street_type + _find_columns(samples, *headers.STREET_PARTS_AFTER)

@@ -16,10 +16,10 @@ def _list_headers(text: str) -> list[str]:
 # A street's full name, to which no other column is joined.
 FULL_STREET = _list_headers("""
     addr:street full_street_name street_full_name street_full full_street linear_name_full
-    street_description thoroughfare voie_nom nom_voie
+    street_description thoroughfare voie_nom nom_voie full_stree std_street
 """)
 STREET = FULL_STREET + _list_headers("""
-    street street_name st_name str_name str_nam road road_name thoroughfare_name
+    street street_name st_name str_name str_nam str_nm road road_name thoroughfare_name
     libelle_voie nom_de_la_voie nom_de_voie nom_rue voie rue
     openbare_ruimte openbare_ruimte_naam naam_openbare_ruimte straatnaam straat
     streetname_nl streetname_fr streetname_de
@@ -33,7 +33,8 @@ STREET = FULL_STREET + _list_headers("""
 STREET_PARTS_BEFORE = [
     _list_headers(
         "st_predir predir pre_direction street_predirection street_direction "
-        "street_dir street_prefix st_prefix prefix_direction predirectional"
+        "street_dir street_prefix st_prefix prefix_direction predirectional "
+        "hse_dir_cd st_dir direction dir prefix"
     ),
     _list_headers(
         "st_pretyp pretype tipo_via tipo_vial tipo_de_via via_clase type_voie "
@@ -46,7 +47,7 @@ STREET_PARTS_AFTER = [
         "st_postyp posttype street_post_type street_type street_type_code st_type "
         "thoroughfare_descriptor"
     ),
-    _list_headers("street_suffix st_suffix street_suffix_code"),
+    _list_headers("street_suffix st_suffix street_suffix_code str_sfx_cd"),
     _list_headers(
         "st_posdir postdir post_direction street_postdirection suffix_direction "
         "postdirectional sufdir quadrant"
@@ -55,7 +56,7 @@ STREET_PARTS_AFTER = [
 HOUSE_NUMBER = _list_headers("""
     addr:housenumber addr:house house_number house_no house_num house_nr street_number street_no
     street_num st_num address_number add_number addr_num civic_number building_number building_no
-    pao_start_number number_first
+    pao_start_number number_first hse_nbr h_no
     huisnummer huisnr hausnummer hausnr hnr adr_number
     husnr husnummer adressplatsnummer adressnummer gatunummer osoitenumero talonumero katunumero
     numero numero_voie numero_de_voie numero_portal num_portal numpost numext civico
@@ -78,14 +79,20 @@ ADDRESS = _list_headers("""
     adressebetegnelse gatuadress osoite dirección domicilio indirizzo endereço адрес
 """)
 DOORS = _list_headers("""
-    doors door_count number_of_doors num_doors total_doors units_res residential_units res_units
-    dwelling_units housing_units dwellings dwelling_count number_of_dwellings households
-    building:flats flats number_of_flats apartments number_of_apartments homes
-    units unit_count number_of_units num_units total_units units_total
+    doors units_res residential_units res_units
+    dwelling_units housing_units dwellings households
+    building:flats flats apartments homes
+    units units_total
     logements nb_logements nombre_de_logements nb_log portes woningen aantal_woningen
     wohnungen wohneinheiten anzahl_wohnungen haushalte viviendas num_viviendas numero_viviendas
     boliger lägenheter asuntoja квартир квартиры
 """)
+# Plain English, such as "No. of doors" and "Apartment count".
+DOORS += [
+    template.format(noun)
+    for noun in ["door", "dwelling", "household", "home", "flat", "apartment", "unit"]
+    for template in ["numberof{}s", "noof{}s", "of{}s", "num{}s", "total{}s", "{}count"]
+]
 POSITION = _list_headers("""
     coordinates lat_lon lat_lng lat_long latitude_longitude lon_lat lng_lat long_lat geo_point_2d
     geom_x_y geolocation location the_geom geometry geom wkt point position
@@ -93,7 +100,9 @@ POSITION = _list_headers("""
 # Registers qualify these names in many ways, such as "wgs84koordinat_bredde" or "EPSG:4326_lat".
 LATITUDE_PATTERNS = [
     re.compile("^(latitude|lat)$"),
-    re.compile("latitud|^lat(wgs|deg|dd|y)|lat$|breite|breedte|bredde|leveys|широта"),
+    re.compile(
+        "latitud|^lat(wgs|deg|dd|y)|(geo|gps|point|centroid|y|[0-9])lat$|breite|breedte|bredde|leveys|широта"
+    ),
     re.compile(
         "^y($|co|ko|wgs|etrs)|(point|coord|koord|coordenada|geo|utm|rd|pos|[0-9])y"
         "|north|^nord|^n$|^nhnit"
@@ -102,7 +111,8 @@ LATITUDE_PATTERNS = [
 LONGITUDE_PATTERNS = [
     re.compile("^(longitude|lon|lng|long)$"),
     re.compile(
-        "longitud|^(long?|lng)(wgs|deg|dd|x)|(long?|lng)$|lae?nge|lengte|længde|lengde"
+        "longitud|^(long?|lng)(wgs|deg|dd|x)|(geo|gps|point|centroid|x|[0-9])(long?|lng)$"
+        "|lae?nge|lengte|længde|lengde"
         "|pituus|долгота"
     ),
     re.compile(

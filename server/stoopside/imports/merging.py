@@ -12,8 +12,8 @@ from stoopside.imports.addresses import (
 from stoopside.imports.rows import AddressRow
 from stoopside.streets.names import normalize_house_number, normalize_name
 
-# About a kilometre: more than any one address spans.
-DISTANT_ROW_DEGREES = 0.01
+# About 300 metres: more than one address spans.
+DISTANT_ROW_DEGREES = 0.003
 
 # The rows of each building, by street key and house number key.
 RowGroups = dict[tuple[str, str], list[AddressRow]]

@@ -74,15 +74,13 @@ def parse_coordinate(text: str) -> float:
 
 
 def split_position(text: str, *, is_latitude_first: bool = True) -> tuple[str, str]:
-    """Return the latitude and the longitude of a pair of numbers or of a WKT geometry."""
+    """Return the latitude and the longitude of a number pair, or of a WKT or GeoJSON geometry."""
     if not text:
         raise SkippedRowError(SkipReason.NO_COORDINATES)
     if wkt_start := WKT_START.match(text):
-        geometry = shapely.from_wkt(text[wkt_start.end() :], on_invalid="ignore")
-        if geometry is None or geometry.is_empty:
-            raise SkippedRowError(SkipReason.INVALID_COORDINATES)
-        longitude, latitude = geometry.centroid.coords[0]
-        return str(latitude), str(longitude)
+        return _get_centroid(shapely.from_wkt(text[wkt_start.end() :], on_invalid="ignore"))
+    if text.startswith("{"):
+        return _get_centroid(shapely.from_geojson(text, on_invalid="ignore"))
     pair = text.strip("()[] ")
     parts = PAIR_SEPARATOR.split(pair) if PAIR_SEPARATOR.search(pair) else pair.split(",")
     # "40,8" is one number with a decimal comma.
@@ -112,3 +110,10 @@ def _parse_angle(text: str) -> float:
     minutes = float(match["minutes"] or 0) + float(match["seconds"] or 0) / 60
     degrees = float(match["degrees"]) + minutes / 60
     return -degrees if {match["prefix"], match["suffix"]} & {"-", "S", "W"} else degrees
+
+
+def _get_centroid(geometry: shapely.Geometry | None) -> tuple[str, str]:
+    if geometry is None or shapely.is_empty(geometry):
+        raise SkippedRowError(SkipReason.INVALID_COORDINATES)
+    centroid = shapely.centroid(geometry)
+    return str(centroid.y), str(centroid.x)
