@@ -13,6 +13,7 @@ from dev.seed.people import DEMO_LOGINS, DemoLogin
 from stoopside.auth.schemas import SignInResult
 from stoopside.auth.sessions import create_session_token
 from stoopside.schemas import ApiModel
+from stoopside.serving import KEEP_ALIVE_TIMEOUT_SECONDS
 from stoopside.settings import Settings
 from stoopside.users.models import Role
 from stoopside.users.schemas import UserRead
@@ -67,6 +68,12 @@ def add_test_routes(app: FastAPI, sink: MailSink, settings: Settings) -> None:
 
 
 def start_control_server(app: FastAPI, port: int) -> None:
-    config = uvicorn.Config(app, host="127.0.0.1", port=port, log_level="warning")
+    config = uvicorn.Config(
+        app,
+        host="127.0.0.1",
+        port=port,
+        log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+    )
     sockets = [config.bind_socket()]
     threading.Thread(target=uvicorn.Server(config).run, args=[sockets], daemon=True).start()

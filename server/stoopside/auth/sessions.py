@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import timedelta
+from itertools import starmap
 from uuid import UUID
 
 import jwt
@@ -73,15 +74,16 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     return Principal(id=row.id, session_id=session_id, is_organizer=row.role == Role.ORGANIZER)
 
 
-async def filter_active_session_ids(
+async def list_active_principals(
     session: AsyncSession, session_ids: Iterable[UUID]
-) -> set[UUID]:
-    statement = (
-        select(UserSession.id)
-        .join(User)
+) -> dict[UUID, Principal]:
+    """Return the current principal of each session that is still valid, by session id."""
+    rows = await session.execute(
+        select(User.id, UserSession.id, User.role == Role.ORGANIZER)
+        .join_from(UserSession, User)
         .where(match_ids(UserSession.id, session_ids), ~User.suspended)
     )
-    return set(await session.scalars(statement))
+    return {principal.session_id: principal for principal in starmap(Principal, rows)}
 
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:

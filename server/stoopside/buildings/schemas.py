@@ -23,10 +23,11 @@ class BuildingCreate(ApiModel):
 
 
 class BuildingUpdate(PatchModel):
-    """A teammate may set `accessStatus`, a lead also `mark` and `doorCount`, an organizer all."""
+    """A teammate sets `accessStatus`, a lead also `status` and `doorCount`, an organizer all."""
 
     access_status: AccessStatus | None = OMITTED
-    mark: LeadMark | None = OMITTED
+    # Sets the lead's mark, which `todo` clears. Knocked doors can still make the status higher.
+    status: Annotated[BuildingStatus, Field(exclude=True)] = OMITTED
     door_count: DoorCount = OMITTED
     address: Address = OMITTED
     street_id: UUID = OMITTED

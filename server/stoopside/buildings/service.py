@@ -6,25 +6,29 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.auth.dependencies import require_organizer
 from stoopside.auth.sessions import Principal
-from stoopside.buildings.models import MAX_BUILDINGS_PER_CAMPAIGN, Building
+from stoopside.buildings.models import (
+    MAX_BUILDINGS_PER_CAMPAIGN,
+    Building,
+    BuildingStatus,
+    LeadMark,
+)
 from stoopside.buildings.schemas import BuildingCreate, BuildingUpdate
 from stoopside.buildings.totals import lock_buildings
 from stoopside.campaigns.locks import lock_campaign
 from stoopside.errors import ConflictError, InvalidFieldsError
 from stoopside.orm import count_rows, get_record
 from stoopside.streets.models import Street
-from stoopside.streets.names import normalize_name
+from stoopside.streets.names import normalize_house_number, normalize_name
 from stoopside.streets.service import (
     StreetDelta,
     add_to_street_totals,
-    delete_street_if_empty,
     get_or_create_street,
 )
 from stoopside.teams.models import Team
 from stoopside.teams.permissions import require_lead, require_member
 
 MEMBER_FIELDS = {"access_status"}
-LEAD_FIELDS = MEMBER_FIELDS | {"mark", "door_count"}
+LEAD_FIELDS = MEMBER_FIELDS | {"status", "door_count"}
 
 
 class TooManyBuildingsError(ConflictError):
@@ -69,12 +73,13 @@ async def update_building(
     removal = _build_removal(building)
     previous_address = building.address
     body.apply_to(building)
+    if "status" in body.model_fields_set:
+        building.mark = None if body.status == BuildingStatus.TODO else LeadMark(body.status)
     building.street_id = street.id
     if street.id != removal.street_id or building.address != previous_address:
         await _set_street(session, building, street)
     await session.flush()
     await add_to_street_totals(session, [removal, _build_addition(building)])
-    await delete_street_if_empty(session, removal.street_id)
     return building
 
 
@@ -82,16 +87,19 @@ async def delete_building(session: AsyncSession, building_id: UUID) -> Building:
     building = await _lock_with_campaign(session, building_id)
     await add_to_street_totals(session, [_build_removal(building)])
     await session.delete(building)
-    await delete_street_if_empty(session, building.street_id)
     return building
 
 
 def extract_house_number(address: str, street_name: str) -> str:
-    """Return `address` without its street name, or all of it if nothing else remains."""
+    """Return the text beside the street name that has a digit, or else all of `address`.
+
+    A note, as in "3 Main St (rear entrance)", is not part of the number.
+    """
     street_pattern = rf"(?<!\w){re.escape(normalize_name(street_name))}(?!\w)"
-    remainder, match_count = re.subn(street_pattern, "", normalize_name(address), count=1)
-    house_number = remainder.strip(" ,").upper()
-    return house_number if match_count and house_number else address
+    if not re.search(street_pattern, normalize_name(address)):
+        return address
+    parts = re.split(rf"{street_pattern}|[,()]", normalize_name(address))
+    return next((part.strip().upper() for part in parts if re.search(r"\d", part)), address)
 
 
 def _build_addition(building: Building) -> StreetDelta:
@@ -152,7 +160,7 @@ async def _set_street(session: AsyncSession, building: Building, street: Street)
             Building.street_id == street.id, Building.id != building.id
         )
     )
-    if normalize_name(house_number) in map(normalize_name, existing_numbers):
+    if normalize_house_number(house_number) in map(normalize_house_number, existing_numbers):
         raise InvalidFieldsError({"address": "This campaign already has that address."})
     building.street_id = street.id
     building.house_number = house_number

@@ -18,6 +18,7 @@ from stoopside.campaigns.locks import build_lock_key
 from stoopside.campaigns.models import Campaign, CampaignSignup, CampaignStatus
 from stoopside.orm import UUID_ARRAY
 from stoopside.streets.service import StreetDelta, add_to_street_totals
+from stoopside.teams.models import TeamMember
 
 
 class LockedBuilding(NamedTuple):
@@ -30,6 +31,7 @@ class LockedBuilding(NamedTuple):
     doors_knocked: int
     campaign_status: CampaignStatus
     is_user_signed_up: bool
+    user_team_id: UUID | None
 
 
 _building_ids = bindparam("building_ids", type_=UUID_ARRAY)
@@ -63,6 +65,9 @@ LOCK_BUILDINGS = (
             CampaignSignup.campaign_id == Building.campaign_id,
             CampaignSignup.user_id == bindparam("user_id"),
         ),
+        select(TeamMember.team_id)
+        .filter_by(campaign_id=Building.campaign_id, user_id=bindparam("user_id"))
+        .scalar_subquery(),
     )
     .join_from(Building, Campaign)
     .where(Building.id == any_(_building_ids))
@@ -86,7 +91,7 @@ async def lock_buildings(
     rows = await connection.execute(
         LOCK_BUILDINGS, {"building_ids": list(building_ids), "user_id": user_id}
     )
-    return {row.id: LockedBuilding(*row) for row in rows}
+    return {row.id: LockedBuilding._make(row) for row in rows}
 
 
 async def add_knocked_doors(

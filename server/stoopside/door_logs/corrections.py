@@ -18,7 +18,7 @@ from stoopside.door_logs.rules import exceeds_door_count, has_valid_counts
 from stoopside.door_logs.schemas import DoorLogUpdate, ResubmissionSummary
 from stoopside.errors import ConflictError, ForbiddenError, InvalidFieldsError, NotFoundError
 from stoopside.orm import get_record
-from stoopside.teams.permissions import has_lead_access, require_lead
+from stoopside.teams.permissions import has_lead_access
 
 
 class ExceedsDoorCountError(ConflictError):
@@ -46,10 +46,10 @@ async def correct_log(
 async def remove_log(session: AsyncSession, user: Principal, log_id: UUID) -> LockedBuilding:
     """Idempotent, because the phone's outbox resends an undo whose response was lost."""
     log, building = await _lock_log(session, user, log_id)
-    if not await has_lead_access(session, user, building.team_id):
+    if not await _can_correct(session, user, log, building):
         if log.user_id != user.id:
             raise ForbiddenError(f"user_id={user.id} is not the author or lead of log_id={log_id}")
-        if not log.removed:
+        if log.counted_doors > 0:
             check_campaign_is_open(await get_record(session, Campaign, log.campaign_id))
     await _add_doors(session, building, -log.counted_doors)
     log.removed = True
@@ -64,7 +64,7 @@ async def resubmit_log(
         return building
     if log.rejection_reason == RejectionReason.CAMPAIGN_CLOSED:
         check_campaign_is_open(await get_record(session, Campaign, log.campaign_id))
-    if door_count is not None:
+    if door_count is not None and door_count > building.door_count:
         await update_building(session, user, building.id, BuildingUpdate(door_count=door_count))
         building = building._replace(door_count=door_count)
     log.rejection_reason = None
@@ -111,10 +111,19 @@ async def _lock_log_for_lead(
     session: AsyncSession, user: Principal, log_id: UUID
 ) -> tuple[DoorLog, LockedBuilding]:
     log, building = await _lock_log(session, user, log_id)
-    await require_lead(session, user, building.team_id)
+    if not await _can_correct(session, user, log, building):
+        raise ForbiddenError(f"user_id={user.id} is not a lead of log_id={log_id}")
     if log.removed:
         raise NotFoundError(f"DoorLog id={log_id} was removed")
     return log, building
+
+
+async def _can_correct(
+    session: AsyncSession, user: Principal, log: DoorLog, building: LockedBuilding
+) -> bool:
+    """Whether `user` leads the team that made the log, or the team that has its building."""
+    leads_author = await has_lead_access(session, user, log.team_id)
+    return leads_author or await has_lead_access(session, user, building.team_id)
 
 
 async def _add_doors(session: AsyncSession, building: LockedBuilding, delta: int) -> None:

@@ -48,6 +48,9 @@ class DoorLog(Record):
     # lock the campaign's row.
     campaign_id: Mapped[UUID]
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # The author's team at submission, which keeps the log if its building is reassigned. It has no
+    # foreign key for the same reason.
+    team_id: Mapped[UUID | None] = mapped_column(index=True)
     knocked: Mapped[int]
     answered: Mapped[int]
     not_home: Mapped[int]

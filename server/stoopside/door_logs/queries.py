@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -27,6 +27,15 @@ SELECT_LOGS = (
     .outerjoin(_corrector, _corrector.id == DoorLog.corrected_by_id)
     .where(~DoorLog.removed)
 )
+
+
+def match_team_logs(team_id: UUID) -> ColumnElement[bool]:
+    """Match the logs that the team made, and the logs of its buildings."""
+    # With an array, unlike an IN subquery, PostgreSQL can use an index for each side of the OR.
+    building_ids = func.array(
+        select(Building.id).filter_by(team_id=team_id).correlate(None).scalar_subquery()
+    )
+    return (DoorLog.team_id == team_id) | (DoorLog.building_id == any_(building_ids))
 
 
 async def read_log(session: AsyncSession, log_id: UUID) -> DoorLogRead:

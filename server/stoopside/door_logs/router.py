@@ -24,7 +24,7 @@ from stoopside.notifications.notifier import AppNotifier
 from stoopside.orm import get_record
 from stoopside.pagination import Page, Paging
 from stoopside.teams.dependencies import VisibleTeam
-from stoopside.teams.permissions import has_member_access, require_lead
+from stoopside.teams.permissions import has_member_access, require_lead, require_member
 
 router = APIRouter(tags=["door logs"])
 write_router = APIRouter(tags=["door logs"])
@@ -89,6 +89,14 @@ async def resubmit_closed_door_logs(
     return await corrections.resubmit_closed_logs(session, user, campaign_id)
 
 
+@router.get("/door-logs/{log_id}")
+async def get_door_log(log_id: UUID, session: DatabaseSession, user: CurrentUser) -> DoorLogRead:
+    log = await get_record(session, DoorLog, log_id)
+    if log.user_id != user.id:
+        await require_member(session, user, log.team_id)
+    return await queries.read_log(session, log_id)
+
+
 @router.get("/buildings/{building_id}/door-logs")
 async def list_building_door_logs(
     building_id: UUID, session: DatabaseSession, user: CurrentUser, paging: Paging
@@ -110,7 +118,7 @@ async def list_team_door_logs(
     state_filter: SyncStateFilter,
 ) -> Page[DoorLogRead]:
     await require_lead(session, user, team.id)
-    return await queries.list_logs(session, paging, Building.team_id == team.id, state_filter)
+    return await queries.list_logs(session, paging, queries.match_team_logs(team.id), state_filter)
 
 
 @router.get("/campaigns/{campaign_id}/door-logs", dependencies=ORGANIZER_ONLY)

@@ -2,7 +2,13 @@ from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, StrictInt, computed_field
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    StrictInt,
+    computed_field,
+)
 
 from stoopside.buildings.schemas import BuildingProgress, DoorCount
 from stoopside.door_logs.models import RejectionReason, SyncState
@@ -16,7 +22,16 @@ EARLIEST_PLAUSIBLE_TIME = datetime(2020, 1, 1, tzinfo=UTC)
 def correct_clock_error(logged_at: datetime) -> datetime:
     """Replace an impossible time with the time of receipt: a wrong clock must not cost a log."""
     now = get_current_time()
-    return logged_at if EARLIEST_PLAUSIBLE_TIME <= logged_at <= now else now
+    is_plausible = logged_at.tzinfo is not None and EARLIEST_PLAUSIBLE_TIME <= logged_at <= now
+    return logged_at if is_plausible else now
+
+
+def replace_non_integer(count: object) -> int:
+    """A negative count rejects one log, where a validation error would fail its whole batch."""
+    return count if type(count) is int else -1
+
+
+SubmittedCount = Annotated[int, BeforeValidator(replace_non_integer)]
 
 
 class DoorLogCreate(ApiModel):
@@ -24,11 +39,11 @@ class DoorLogCreate(ApiModel):
 
     id: UUID
     building_id: UUID
-    knocked: StrictInt
-    answered: StrictInt = 0
-    not_home: StrictInt = 0
-    refused: StrictInt = 0
-    logged_at: Annotated[AwareDatetime, AfterValidator(correct_clock_error)]
+    knocked: SubmittedCount
+    answered: SubmittedCount = 0
+    not_home: SubmittedCount = 0
+    refused: SubmittedCount = 0
+    logged_at: Annotated[datetime, AfterValidator(correct_clock_error)]
 
 
 class DoorLogBatch(ApiModel):
@@ -43,7 +58,7 @@ class DoorLogUpdate(PatchModel):
 
 
 class Resubmission(ApiModel):
-    """`doorCount` replaces the building's door count in the same transaction."""
+    """`doorCount` raises the building's door count in the same transaction."""
 
     door_count: DoorCount | None = None
 

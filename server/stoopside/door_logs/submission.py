@@ -57,6 +57,7 @@ async def submit_logs(
                 | {
                     "campaign_id": building.campaign_id,
                     "user_id": user.id,
+                    "team_id": building.user_team_id,
                     "rejection_reason": reason,
                 }
             )
@@ -67,7 +68,8 @@ async def submit_logs(
         await connection.execute(INSERT_LOGS, new_rows)
     progress = await add_knocked_doors(session, knocked_deltas)
     # A phone that resends lost the first response, so it needs those buildings' counts too.
-    if unchanged_ids := buildings.keys() - {building.id for building in knocked_deltas}:
+    visible_ids = {b.id for b in buildings.values() if b.is_user_signed_up or user.is_organizer}
+    if unchanged_ids := visible_ids - {building.id for building in knocked_deltas}:
         progress += await list_progress(session, unchanged_ids)
     results = [DoorLogResult(id=log.id, rejection_reason=reasons[log.id]) for log in logs]
     return Submission(

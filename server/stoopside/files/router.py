@@ -13,6 +13,7 @@ from stoopside.files.schemas import FileRead
 from stoopside.files.service import store_upload
 from stoopside.files.storage import MEDIA_TYPES, get_file_path
 from stoopside.orm import get_record
+from stoopside.processes import release_connection
 from stoopside.settings import AppSettings
 
 router = APIRouter(prefix="/files", tags=["files"])
@@ -34,7 +35,7 @@ async def upload_file(
     request: Request, session: DatabaseSession, settings: AppSettings
 ) -> FileRead:
     # Return the connection that authentication used to the pool, since an upload can take minutes.
-    await session.commit()
+    await release_connection(session)
     async with open_upload_form(request) as (upload, _):
         file = await store_upload(session, settings, upload)
     return FileRead(id=file.id, url=file.id, kind=file.kind, width=file.width, height=file.height)

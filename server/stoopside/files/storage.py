@@ -23,7 +23,7 @@ def get_file_path(settings: Settings, file_id: UUID) -> Path:
 
 
 def write_file(settings: Settings, file_id: UUID, source: BinaryIO, size: int) -> StoredFile:
-    """Judge `source` by its content, write it and return its unsaved row."""
+    """Detect the type of `source` from its content, write it and return its unsaved row."""
     kind = FileKind.PDF if source.read(len(PDF_SIGNATURE)) == PDF_SIGNATURE else FileKind.IMAGE
     source.seek(0)
     if size > MAX_SIZES[kind]:

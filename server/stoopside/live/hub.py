@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from stoopside.auth.sessions import filter_active_session_ids
+from stoopside.auth.sessions import list_active_principals
 from stoopside.database import SessionFactory
 from stoopside.live.channel import CampaignChannel
 from stoopside.live.connection import CloseCode, LiveConnection, broadcast_frame
@@ -75,12 +75,16 @@ class LiveHub:
     async def _close_revoked_sessions(self) -> None:
         connections = list(self._connections)
         async with self._session_factory() as session:
-            active_ids = await filter_active_session_ids(
+            principals = await list_active_principals(
                 session, {connection.user.session_id for connection in connections}
             )
         for connection in connections:
-            if connection.user.session_id not in active_ids:
+            principal = principals.get(connection.user.session_id)
+            if principal is None:
                 connection.request_close(CloseCode.UNAUTHENTICATED)
+            elif principal != connection.user:
+                # The client reconnects, and its subscriptions are checked against its new role.
+                connection.request_close(CloseCode.TRY_AGAIN_LATER)
 
     async def _send_notification(self, notification_id: UUID) -> None:
         connected_user_ids = {connection.user.id for connection in self._connections}

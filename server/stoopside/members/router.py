@@ -20,7 +20,7 @@ router = APIRouter(prefix="/users", tags=["members"], dependencies=ORGANIZER_ONL
 async def list_users(
     session: DatabaseSession, paging: Paging, search: SearchText = ""
 ) -> Page[UserRead]:
-    return await service.list_members(session, paging, search)
+    return await service.list_users(session, paging, search)
 
 
 @router.get("/{user_id}")
@@ -32,7 +32,6 @@ async def get_user(user_id: UUID, session: DatabaseSession) -> UserRead:
 async def update_user(
     user_id: UUID, body: MemberUpdate, session: DatabaseSession, live: LiveUpdates
 ) -> UserRead:
-    user = await service.update_member(session, user_id, body)
-    if user.suspended:
-        live.close_revoked_sessions()
+    user = await service.update_user(session, user_id, body)
+    live.close_revoked_sessions()
     return UserRead.model_validate(user)

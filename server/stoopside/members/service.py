@@ -19,7 +19,7 @@ def match_user_search(search: str) -> ColumnElement[bool]:
     return matches_name | User.email.icontains(search, autoescape=True)
 
 
-async def list_members(session: AsyncSession, paging: PageRequest, search: str) -> Page[UserRead]:
+async def list_users(session: AsyncSession, paging: PageRequest, search: str) -> Page[UserRead]:
     return await fetch_page(
         session,
         select(User.__table__).where(match_user_search(search)),
@@ -29,7 +29,7 @@ async def list_members(session: AsyncSession, paging: PageRequest, search: str) 
     )
 
 
-async def update_member(session: AsyncSession, user_id: UUID, body: MemberUpdate) -> User:
+async def update_user(session: AsyncSession, user_id: UUID, body: MemberUpdate) -> User:
     if body.suspended or body.role == Role.VOLUNTEER:
         await check_not_last_organizer(session, user_id)
     user = await get_record(session, User, user_id, lock=True)

@@ -4,10 +4,8 @@ from fastapi import APIRouter
 
 from stoopside.auth.dependencies import ORGANIZER_ONLY, CurrentUser
 from stoopside.database import DatabaseSession
-from stoopside.orm import get_record
 from stoopside.pagination import Page, Paging
 from stoopside.petitions import queries, service
-from stoopside.petitions.models import Petition
 from stoopside.petitions.schemas import PetitionCreate, PetitionRead, PetitionUpdate
 from stoopside.schemas import SearchText
 
@@ -26,9 +24,7 @@ async def list_petitions(
 async def create_petition(
     body: PetitionCreate, session: DatabaseSession, user: CurrentUser
 ) -> PetitionRead:
-    petition = Petition(**body.model_dump())
-    session.add(petition)
-    await session.flush()
+    petition = await service.create_petition(session, body)
     return await queries.read_petition(session, user.id, petition.id)
 
 
@@ -43,13 +39,13 @@ async def get_petition(
 async def update_petition(
     petition_id: UUID, body: PetitionUpdate, session: DatabaseSession, user: CurrentUser
 ) -> PetitionRead:
-    body.apply_to(await get_record(session, Petition, petition_id, lock=True))
+    await service.update_petition(session, petition_id, body)
     return await queries.read_petition(session, user.id, petition_id)
 
 
 @router.delete("/{petition_id}", status_code=204, dependencies=ORGANIZER_ONLY)
 async def delete_petition(petition_id: UUID, session: DatabaseSession) -> None:
-    await session.delete(await get_record(session, Petition, petition_id))
+    await service.delete_petition(session, petition_id)
 
 
 @router.put("/{petition_id}/signature")

@@ -5,8 +5,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.errors import ConflictError
+from stoopside.orm import get_record
 from stoopside.petitions.models import Petition, Signature
 from stoopside.petitions.queries import read_petition
+from stoopside.petitions.schemas import PetitionCreate, PetitionUpdate
 
 
 class PetitionClosedError(ConflictError):
@@ -32,3 +34,18 @@ async def sign_petition(session: AsyncSession, user_id: UUID, petition_id: UUID)
             .where(Petition.id == petition_id)
             .values(signature_count=Petition.signature_count + 1)
         )
+
+
+async def create_petition(session: AsyncSession, body: PetitionCreate) -> Petition:
+    petition = Petition(**body.model_dump())
+    session.add(petition)
+    await session.flush()
+    return petition
+
+
+async def update_petition(session: AsyncSession, petition_id: UUID, body: PetitionUpdate) -> None:
+    body.apply_to(await get_record(session, Petition, petition_id, lock=True))
+
+
+async def delete_petition(session: AsyncSession, petition_id: UUID) -> None:
+    await session.delete(await get_record(session, Petition, petition_id, lock=True))

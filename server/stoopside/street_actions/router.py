@@ -7,7 +7,7 @@ from stoopside.database import DatabaseSession
 from stoopside.orm import get_record
 from stoopside.pagination import BulkPaging, Page
 from stoopside.schemas import SearchText
-from stoopside.street_actions import queries
+from stoopside.street_actions import queries, service
 from stoopside.street_actions.models import StreetAction
 from stoopside.street_actions.schemas import (
     StreetActionCreate,
@@ -36,9 +36,7 @@ async def list_street_actions(
 async def create_street_action(
     body: StreetActionCreate, session: DatabaseSession
 ) -> StreetActionRead:
-    action = StreetAction(**body.model_dump())
-    session.add(action)
-    await session.flush()
+    action = await service.create_street_action(session, body)
     return StreetActionRead.model_validate(action)
 
 
@@ -51,11 +49,10 @@ async def get_street_action(action_id: UUID, session: DatabaseSession) -> Street
 async def update_street_action(
     action_id: UUID, body: StreetActionUpdate, session: DatabaseSession
 ) -> StreetActionRead:
-    action = await get_record(session, StreetAction, action_id, lock=True)
-    body.apply_to(action)
+    action = await service.update_street_action(session, action_id, body)
     return StreetActionRead.model_validate(action)
 
 
 @router.delete("/{action_id}", status_code=204, dependencies=ORGANIZER_ONLY)
 async def delete_street_action(action_id: UUID, session: DatabaseSession) -> None:
-    await session.delete(await get_record(session, StreetAction, action_id, lock=True))
+    await service.delete_street_action(session, action_id)

@@ -5,20 +5,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.buildings.bulk import update_buildings
 from stoopside.buildings.models import Building
-from stoopside.campaigns.locks import lock_campaign
-from stoopside.orm import get_record
 from stoopside.streets.models import Street
 from stoopside.streets.names import format_address, normalize_name
+from stoopside.streets.service import lock_street
 
 
 async def rename_street(session: AsyncSession, street_id: UUID, name: str) -> Street:
     """A merge keeps every building, even two with one number: phones may hold logs for both."""
-    campaign_id = (await get_record(session, Street, street_id)).campaign_id
-    await lock_campaign(session, campaign_id)
-    street = await get_record(session, Street, street_id)
+    street = await lock_street(session, street_id)
     name_key = normalize_name(name)
     target = await session.scalar(
-        select(Street).filter_by(campaign_id=campaign_id, name_key=name_key)
+        select(Street).filter_by(campaign_id=street.campaign_id, name_key=name_key)
     )
     target = target or street
     known_keys = {street.name_key, *street.former_name_keys, *target.former_name_keys}

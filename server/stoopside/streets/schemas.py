@@ -3,7 +3,7 @@ from uuid import UUID
 from stoopside.schemas import ApiModel, Title
 
 
-class StreetUpdate(ApiModel):
+class StreetName(ApiModel):
     name: Title
 
 

@@ -3,11 +3,13 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.buildings.models import Building
-from stoopside.orm import get_schema_columns
+from stoopside.campaigns.locks import lock_campaign
+from stoopside.errors import ConflictError
+from stoopside.orm import get_record, get_schema_columns
 from stoopside.streets.models import Street
 from stoopside.streets.names import build_natural_sort_key, normalize_name
 from stoopside.streets.schemas import StreetProgress, StreetRead
@@ -22,6 +24,10 @@ UPDATE_STREET_TOTALS = (
         version=Street.version + 1,
     )
 )
+
+
+class StreetNotEmptyError(ConflictError):
+    code = "street_not_empty"
 
 
 @dataclass(frozen=True)
@@ -71,8 +77,17 @@ async def get_or_create_street(session: AsyncSession, campaign_id: UUID, name: s
     return street
 
 
-async def delete_street_if_empty(session: AsyncSession, street_id: UUID) -> None:
-    await session.execute(delete(Street).where(Street.id == street_id, Street.door_total == 0))
+async def delete_street(session: AsyncSession, street_id: UUID) -> None:
+    street = await lock_street(session, street_id)
+    if street.door_total > 0:
+        raise StreetNotEmptyError(f"street_id={street_id} has door_total={street.door_total}")
+    await session.delete(street)
+
+
+async def lock_street(session: AsyncSession, street_id: UUID) -> Street:
+    """Load a street under its campaign's exclusive lock."""
+    await lock_campaign(session, (await get_record(session, Street, street_id)).campaign_id)
+    return await get_record(session, Street, street_id)
 
 
 async def recount_door_totals(session: AsyncSession, campaign_id: UUID) -> None:

@@ -33,7 +33,10 @@ async def test_moving_a_building_moves_its_doors(organizer, campaign, building):
 
     await patch_building(organizer, building, streetName="Lenox Avenue", doorCount=12)
 
-    assert await list_street_totals(organizer, campaign) == [("Lenox Avenue", 4, 12)]
+    assert await list_street_totals(organizer, campaign) == [
+        ("Lenox Avenue", 4, 12),
+        ("West 120 Street", 0, 0),
+    ]
 
 
 async def test_deleting_a_building_subtracts_its_doors(organizer, building, create_building):
@@ -71,14 +74,14 @@ async def test_team_of_another_campaign_is_refused(organizer, building, create_c
 
 @pytest.mark.parametrize("mark", ["started", "done"])
 async def test_lead_mark_sets_the_status(lead, building, mark):
-    assert (await patch_building(lead, building, mark=mark)).json()["status"] == mark
+    assert (await patch_building(lead, building, status=mark)).json()["status"] == mark
 
 
 async def test_clearing_the_mark_restores_the_counted_status(lead, building):
     await log_doors(lead, building, 1)
-    await patch_building(lead, building, mark="done")
+    await patch_building(lead, building, status="done")
 
-    assert (await patch_building(lead, building, mark=None)).json()["status"] == "started"
+    assert (await patch_building(lead, building, status="todo")).json()["status"] == "started"
 
 
 async def test_teammate_sets_the_access_status(member, building):
@@ -88,7 +91,7 @@ async def test_teammate_sets_the_access_status(member, building):
 
 
 async def test_teammate_cannot_mark_a_building(member, building):
-    assert (await patch_building(member, building, mark="done")).status_code == 403
+    assert (await patch_building(member, building, status="done")).status_code == 403
 
 
 async def test_lead_cannot_reassign_a_building(lead, building):
@@ -98,7 +101,7 @@ async def test_lead_cannot_reassign_a_building(lead, building):
 async def test_lead_cannot_mark_a_building_of_another_team(lead, create_building, create_team):
     building = await create_building(teamId=(await create_team())["id"])
 
-    assert (await patch_building(lead, building, mark="done")).status_code == 403
+    assert (await patch_building(lead, building, status="done")).status_code == 403
 
 
 @pytest.mark.parametrize(
@@ -106,6 +109,7 @@ async def test_lead_cannot_mark_a_building_of_another_team(lead, create_building
     [
         ("146a West 120th Street", "West 120 Street", "146A"),
         ("Hauptstraße 7", "Hauptstraße", "7"),
+        ("3 Main St (rear entrance)", "Main St", "3"),
         ("Graham Court", "Powell Blvd", "Graham Court"),
     ],
 )

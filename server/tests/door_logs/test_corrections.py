@@ -123,3 +123,50 @@ async def test_building_history_hides_other_authors_outside_the_team(volunteer, 
     await log_doors(member, building, 2)
 
     assert await volunteer.list_items(f"/buildings/{building['id']}/door-logs") == []
+
+
+async def test_log_undone_while_closed_is_not_resubmitted(
+    organizer, member, campaign, building, set_campaign_status
+):
+    await set_campaign_status("closed")
+    log = await log_doors(member, building, 3)
+    await member.delete(f"/door-logs/{log['id']}")
+    await set_campaign_status("open")
+
+    await organizer.post(f"/campaigns/{campaign['id']}/door-log-resubmissions")
+
+    assert await get_totals(member, building) == (0, 0, 0)
+
+
+async def test_resubmission_never_lowers_the_door_count(member, lead, building):
+    log = await log_doors(member, building, 12)
+    await lead.patch(f"/buildings/{building['id']}", json={"doorCount": 30})
+
+    response = await lead.post(f"/door-logs/{log['id']}/resubmission", json={"doorCount": 12})
+
+    assert response.json()["buildingDoorCount"] == 30
+
+
+@pytest.fixture
+async def reassigned_log(organizer, member, building):
+    log = await log_doors(member, building, 3)
+    await organizer.patch(f"/buildings/{building['id']}", json={"teamId": None})
+    return log
+
+
+async def test_team_keeps_its_log_of_a_reassigned_building(lead, team, reassigned_log):
+    logs = await lead.list_items(f"/teams/{team['id']}/door-logs")
+
+    assert [log["id"] for log in logs] == [reassigned_log["id"]]
+
+
+async def test_lead_corrects_a_log_of_a_reassigned_building(lead, reassigned_log):
+    await lead.patch(f"/door-logs/{reassigned_log['id']}", json={"knocked": 2})
+
+    assert (await lead.get_json(f"/door-logs/{reassigned_log['id']}"))["knocked"] == 2
+
+
+async def test_log_is_hidden_from_volunteers_outside_its_team(volunteer, member, building):
+    log = await log_doors(member, building, 3)
+
+    assert (await volunteer.get(f"/door-logs/{log['id']}")).status_code == 403

@@ -36,7 +36,7 @@ async def test_overcount_notifies_only_the_lead(member, lead, building, push_gat
     assert [str(message.user_id) for message in push_gateway.messages] == [lead.id]
 
 
-async def test_batch_is_judged_in_order(member, building):
+async def test_batch_is_validated_in_order(member, building):
     results = await send_logs(member, *(build_log(building, knocked) for knocked in (6, 6, 4)))
 
     assert [result["syncState"] for result in results] == ["synced", "rejected", "synced"]
@@ -44,7 +44,13 @@ async def test_batch_is_judged_in_order(member, building):
 
 @pytest.mark.parametrize(
     "counts",
-    [{"knocked": 0}, {"knocked": 2**40}, {"answered": 2, "notHome": 2}, {"refused": -1}],
+    [
+        {"knocked": 0},
+        {"knocked": 2**40},
+        {"answered": 2, "notHome": 2},
+        {"refused": -1},
+        {"knocked": 1.5},
+    ],
 )
 async def test_invalid_counts_do_not_fail_the_batch(member, building, counts):
     results = await send_logs(member, build_log(building, 3) | counts, build_log(building, 2))

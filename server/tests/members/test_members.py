@@ -60,3 +60,12 @@ async def test_sign_in_follows_suspension_and_restoration(
     body = {"email": volunteer.email, "code": mail_sink.mails[0].code}
 
     assert (await client.post("/auth/verify", json=body)).status_code == expected_status
+
+
+async def test_demotion_makes_the_open_socket_reconnect(organizer, create_account, open_socket):
+    other = await create_account("Jo Chen", Role.ORGANIZER)
+    socket = await open_socket(other)
+
+    await patch_user(organizer, other, role="volunteer")
+
+    assert await socket.wait_for_close_code() == 1013
