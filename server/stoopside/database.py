@@ -52,6 +52,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         connect_args={"timeout": WAIT_TIMEOUT_SECONDS, "server_settings": SERVER_SETTINGS},
         pool_size=POOL_SIZE,
         max_overflow=0,
+        # Reuses the connection that has already prepared the statements.
+        pool_use_lifo=True,
         pool_timeout=WAIT_TIMEOUT_SECONDS,
         # Keeps email addresses out of logged exceptions.
         hide_parameters=True,

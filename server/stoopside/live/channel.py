@@ -11,7 +11,8 @@ from stoopside.database import SessionFactory
 from stoopside.door_logs.dependencies import wait_for_queued_writes
 from stoopside.live.connection import LiveConnection, broadcast_frame
 from stoopside.live.schemas import InvalidateFrame, TotalFrame
-from stoopside.streets.service import list_street_progress
+from stoopside.streets.schemas import StreetProgress
+from stoopside.streets.service import read_street_progress
 
 logger = logging.getLogger(__name__)
 
@@ -36,7 +37,7 @@ class CampaignChannel:
         self._new_subscribers: set[LiveConnection] = set()
         self._changed_building_ids: set[UUID] = set()
         self._sent_building_versions: dict[UUID, int] = {}
-        self._sent_street_versions: dict[UUID, int] = {}
+        self._sent_streets: dict[UUID, StreetProgress] = {}
         self._resynchronized_at = time.monotonic()
         self._has_work = asyncio.Event()
         self._task = asyncio.create_task(self._run_broadcasts())
@@ -91,28 +92,27 @@ class CampaignChannel:
         async with self._session_factory() as session:
             # Streets are read last, so that the total includes every building of the frame.
             buildings = await list_progress(session, building_ids) if building_ids else []
-            streets = await list_street_progress(session, self._campaign_id)
+            streets = await read_street_progress(session, self._campaign_id, self._sent_streets)
         snapshot = TotalFrame(
             type="total",
             campaign_id=self._campaign_id,
-            doors_knocked=sum(street.doors_knocked for street in streets),
-            streets=streets,
+            doors_knocked=sum(street.doors_knocked for street in streets.values()),
+            streets=list(streets.values()),
             buildings=buildings,
         )
         new_subscribers, self._new_subscribers = self._new_subscribers & self.subscribers, set()
         if new_subscribers:
             broadcast_frame(new_subscribers, snapshot)
 
-        street_versions = {street.id: street.version for street in streets}
-        if buildings or street_versions != self._sent_street_versions:
+        if buildings or streets != self._sent_streets:
             changed_streets = [
                 street
-                for street in streets
-                if street.version != self._sent_street_versions.get(street.id)
+                for street in streets.values()
+                if street is not self._sent_streets.get(street.id)
             ]
             update = snapshot.model_copy(update={"streets": changed_streets})
             broadcast_frame(self.subscribers - new_subscribers, update)
-        self._sent_street_versions = street_versions
+        self._sent_streets = streets
         self._sent_building_versions |= {building.id: building.version for building in buildings}
 
 

@@ -1,5 +1,5 @@
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -14,7 +14,9 @@ from stoopside.streets.models import Street
 from stoopside.streets.names import build_natural_sort_key, normalize_name
 from stoopside.streets.schemas import StreetProgress, StreetRead
 
-SELECT_PROGRESS = select(*get_schema_columns(Street, StreetProgress))
+SELECT_PROGRESS = select(*get_schema_columns(Street, StreetProgress)).where(
+    Street.campaign_id == bindparam("campaign_id")
+)
 UPDATE_STREET_TOTALS = (
     update(Street)
     .where(Street.id == bindparam("street_id"))
@@ -59,9 +61,18 @@ async def list_streets(session: AsyncSession, campaign_id: UUID) -> list[StreetR
     return sorted(streets, key=lambda street: build_natural_sort_key(street.name))
 
 
-async def list_street_progress(session: AsyncSession, campaign_id: UUID) -> list[StreetProgress]:
-    rows = await session.execute(SELECT_PROGRESS.where(Street.campaign_id == campaign_id))
-    return [StreetProgress.model_validate(row) for row in rows]
+async def read_street_progress(
+    session: AsyncSession, campaign_id: UUID, known_streets: Mapping[UUID, StreetProgress]
+) -> dict[UUID, StreetProgress]:
+    """Read every street. One whose version is unchanged is the object from `known_streets`."""
+    connection = await session.connection()
+    streets = {}
+    for row in await connection.execute(SELECT_PROGRESS, {"campaign_id": campaign_id}):
+        street = known_streets.get(row.id)
+        if street is None or street.version != row.version:
+            street = StreetProgress.model_validate(row)
+        streets[row.id] = street
+    return streets
 
 
 async def get_or_create_street(session: AsyncSession, campaign_id: UUID, name: str) -> Street:
