@@ -83,3 +83,16 @@ it('offers a restart after a render error', async () => {
 
   expect(await phone.findByRole('tab', { name: 'For You', selected: true })).toBeOnTheScreen();
 });
+
+it('does not show doors as both counted and pending while responses are lost', async () => {
+  const { phone } = await launchAtBuilding();
+  phone.device.network.interceptRequest = async (request, sendRequest) => {
+    const response = await sendRequest();
+    return request.url === '/door-logs' ? SERVER_ERROR : response;
+  };
+
+  await logDoors(phone, 3);
+
+  await phone.findByText('Synced');
+  expect(phone.queryByText('3 pending')).toBeNull();
+});

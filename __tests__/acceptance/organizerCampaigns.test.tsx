@@ -159,3 +159,13 @@ it("merges a street that is given another street's name", async () => {
 
   expect(await phone.findByLabelText('West 120 Street, 0 of 30 doors')).toBeOnTheScreen();
 });
+
+it('shows a new over-count in Recounts as it arrives', async () => {
+  const { organizer, member, building } = await createCanvass();
+  const phone = await launchCampaignTools(organizer, 'Recounts');
+  await phone.findByText('Nothing to recount');
+
+  await submitLog(member, building, 12);
+
+  expect(await phone.findByText('rejected – recount')).toBeOnTheScreen();
+});

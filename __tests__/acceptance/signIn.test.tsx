@@ -104,3 +104,18 @@ it('deletes a token that outlived an uninstall', async () => {
 
   expect(await phone.device.keychain.readToken()).toBeNull();
 });
+
+it('does not repeat Profile setup offline after the cache is lost', async () => {
+  const phone = await launchApp();
+  await phone.enterText('6-digit code', await requestCode(phone));
+  await phone.enterText('Display name', 'Maya Brooks');
+  await phone.pressButton('Continue');
+  await phone.findByText('No news yet');
+  await phone.setDeviceState({ isOnline: false });
+  const { storage } = phone.device;
+  await storage.removeMany((await storage.getAllKeys()).filter(key => key.includes('/query/')));
+
+  const restartedPhone = await restartApp(phone);
+
+  expect(await restartedPhone.findByRole('tab', { name: 'For You' })).toBeOnTheScreen();
+});

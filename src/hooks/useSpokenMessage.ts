@@ -3,7 +3,7 @@ import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has a screen reader speak `message` when it appears or changes, unless its screen is covered. */
-export function useAnnouncement(message: string | undefined): void {
+export function useSpokenMessage(message: string | undefined): void {
   const navigation = useContext(NavigationContext);
   useEffect(() => {
     const isCovered = navigation?.isFocused() === false;

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../contexts/RuntimeContext';
 import { useSignPetition } from '../../hooks/actions/usePetitions';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { Petition } from '../../services/api/petitions';
@@ -39,7 +39,7 @@ export function PetitionDetail({ petition }: { petition: Petition }): ReactEleme
   const dateFormat = useDateFormat();
   const refreshControl = usePullToRefresh();
   const signPetition = useSignPetition(petition.id);
-  useAnnouncement(signPetition.isSuccess ? t('petitions.thanks') : undefined);
+  useSpokenMessage(signPetition.isSuccess ? t('petitions.thanks') : undefined);
 
   async function confirmSignature(): Promise<void> {
     const isConfirmed = await overlays.askConfirmation({

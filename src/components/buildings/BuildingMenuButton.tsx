@@ -41,16 +41,20 @@ export function BuildingMenuButton({ building, canLead }: Props): ReactElement {
     }
     if (canLead && building.status === 'todo') {
       choices.push({
-        value: { mark: 'started' },
+        value: { status: 'started' },
         label: t('buildings.mark.started'),
         icon: Contrast,
       });
     }
     if (canLead && building.status !== 'done') {
-      choices.push({ value: { mark: 'done' }, label: t('buildings.mark.done'), icon: CircleCheck });
+      choices.push({
+        value: { status: 'done' },
+        label: t('buildings.mark.done'),
+        icon: CircleCheck,
+      });
     }
     if (canLead && building.mark) {
-      choices.push({ value: { mark: null }, label: t('buildings.clearMark'), icon: Eraser });
+      choices.push({ value: { status: 'todo' }, label: t('buildings.clearMark'), icon: Eraser });
     }
     return choices;
   }

@@ -32,7 +32,9 @@ export function CampaignOverview({ campaign }: { campaign: Campaign }): ReactEle
   const [search, setSearch] = useState('');
   const queries = { streets: useStreets(campaign.id), teams: useTeams(campaign.id) };
   const isSearching = segment === 'streets' && search !== '';
-  const allItems: (Street | Team)[] = queries[segment].data ?? [];
+  const nonEmptyStreets = queries.streets.data?.filter(street => street.doorTotal > 0);
+  const allItems: (Street | Team)[] =
+    (segment === 'teams' ? queries.teams.data : nonEmptyStreets) ?? [];
   const items = isSearching ? allItems.filter(item => matchesSearch(item.name, search)) : allItems;
 
   function renderEmptyState(): ReactElement {
@@ -70,7 +72,7 @@ export function CampaignOverview({ campaign }: { campaign: Campaign }): ReactEle
       }
       ListHeaderComponent={
         <Column gap="md">
-          {/* During a search the map gives way, so that the matches fit above the keyboard. */}
+          {/* During a search the map is hidden, so that the matches fit above the keyboard. */}
           {!isSearching && (
             <Column gap="md">
               <CampaignMapPreview campaignId={campaign.id} areaPolygon={campaign.areaPolygon} />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
@@ -22,7 +22,7 @@ export function LogSavedCard({ knocked, isRejected, onLogMore }: Props): ReactEl
   const message = t(isRejected ? 'doorLogs.loggedButRejected' : 'doorLogs.logged', {
     count: knocked,
   });
-  useAnnouncement(message);
+  useSpokenMessage(message);
   return (
     <Column gap="md" style={styles.card}>
       <IconTile

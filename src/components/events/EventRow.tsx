@@ -20,7 +20,7 @@ import { PhaseChip } from './PhaseChip';
 import { RsvpButton } from './RsvpButton';
 
 /** Below this width, at the default text size, the RSVP button wraps under the summary. */
-const MIN_SUMMARY_WIDTH = 190;
+const MIN_SUMMARY_WIDTH = 200;
 
 function StartTime({ startsAt }: { startsAt: string }): ReactElement {
   const dateFormat = useDateFormat();
@@ -61,6 +61,7 @@ export function EventRow({ event, now }: { event: MovementEvent; now: number }):
           <Text
             variant="row"
             color={isClosedPhase(phase) ? 'textMuted' : 'text'}
+            numberOfLines={3}
             style={event.cancelled && styles.cancelled}
           >
             {event.title}

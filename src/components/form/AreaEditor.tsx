@@ -9,7 +9,7 @@ import { useDevice } from '../../contexts/RuntimeContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { MapMarker } from '../../device/componentProps';
 import { useMovementBounds } from '../../hooks/organizer/useMovementBounds';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { type Bounds, getBounds, type Point } from '../../utils/geo';
 import { findOutlineDefect } from '../../utils/outline';
 import { Button } from '../ui/Button';
@@ -56,7 +56,7 @@ export function AreaEditor({ initialCorners, onChange, onClose }: Props): ReactE
   const defect = findOutlineDefect(corners);
   const cornerCount = t('area.cornerCount', { count: corners.length });
   const setCorners = (newCorners: Point[]): void => setHistory([newCorners, ...history]);
-  useAnnouncement(cornerCount);
+  useSpokenMessage(cornerCount);
 
   function buildCornerMarker(point: Point, index: number): MapMarker {
     const isLast = index === corners.length - 1;

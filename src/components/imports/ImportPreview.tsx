@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import type { ImportResult } from '../../services/api/planning';
 import { getBounds, getPolygonCorners } from '../../utils/geo';
 import { BuildingsMap } from '../map/BuildingsMap';
@@ -25,7 +25,7 @@ export const ImportPreview = memo(({ preview }: { preview: ImportResult }): Reac
     { key: 'existing', tone: 'neutral', count: preview.buildingCount - preview.newBuildingCount },
     { key: 'updated', tone: 'neutral', count: preview.updatedBuildingCount },
   ] as const;
-  useAnnouncement(t('imports.found', { count: preview.buildingCount }));
+  useSpokenMessage(t('imports.found', { count: preview.buildingCount }));
 
   return (
     <>

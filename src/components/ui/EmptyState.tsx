@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../../constants/icon';
 import { spacing } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { useFontScale } from '../../hooks/useFontScale';
 import { Button, type ButtonProps } from './Button';
 import { IconTile } from './IconTile';
@@ -23,7 +23,7 @@ interface Props {
 
 export function EmptyState({ icon, title, message, action, isAnnounced }: Props): ReactElement {
   const fontScale = useFontScale();
-  useAnnouncement(isAnnounced ? `${title}. ${message}` : undefined);
+  useSpokenMessage(isAnnounced ? `${title}. ${message}` : undefined);
   return (
     <Column gap="sm" style={styles.container}>
       {fontScale <= MAX_ICON_FONT_SCALE && <IconTile icon={icon} shape="circle" />}

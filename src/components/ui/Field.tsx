@@ -3,13 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { createStyles } from '../../contexts/ThemeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { Column, Row } from './Layout';
 import { MetaLine } from './MetaLine';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useAnnouncement(message);
+  useSpokenMessage(message);
   return message ? (
     <View accessible role="alert">
       <MetaLine icon={CircleAlert} text={message} color="danger" />

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../../constants/icon';
 import { radii, spacing, type Tone, tones } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,7 +31,7 @@ export function NoticeRow({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
-  useAnnouncement(isAnnounced ? message : undefined);
+  useSpokenMessage(isAnnounced ? message : undefined);
   const Chevron = isExpanded ? ChevronDown : ChevronRight;
   const content = (
     <Row style={[styles.row, { backgroundColor: colors[background] }]}>

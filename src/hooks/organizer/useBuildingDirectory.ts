@@ -5,7 +5,7 @@ import { type Building, listCampaignBuildings } from '../../services/api/buildin
 import type { HttpClient } from '../../services/api/client';
 import { listStreets } from '../../services/api/streets';
 import { organizerKeys } from '../../services/query/organizerKeys';
-import { sortNaturally } from '../../utils/text';
+import { sortByAddress } from '../../utils/addressOrder';
 import { useTeams } from '../teams/useTeams';
 import { type LocalSearch, useLocalSearch } from './useLocalSearch';
 
@@ -20,11 +20,7 @@ async function listInAddressOrder(http: HttpClient, campaignId: string): Promise
     listCampaignBuildings(http, campaignId),
     listStreets(http, campaignId),
   ]);
-  const streetIndexes = new Map(streets.map((street, index) => [street.id, index]));
-  return sortNaturally(
-    buildings,
-    building => `${streetIndexes.get(building.streetId)} ${building.address}`,
-  );
+  return sortByAddress(buildings, streets);
 }
 
 /** A campaign's buildings in address order. Live frames skip it, so it is sorted once per fetch. */

@@ -30,7 +30,8 @@ export function useIsOrganizer(): boolean {
 }
 
 export function useUpdateProfile(): UseMutationResult<User, Error, ProfileUpdate> {
-  const { http, queryClient, persister } = useAccount();
+  const account = useAccount();
+  const { http, queryClient, persister, runtime } = account;
   return useMutation({
     // Each response replaces the whole profile, so updates run one at a time.
     scope: { id: 'profile' },
@@ -38,7 +39,10 @@ export function useUpdateProfile(): UseMutationResult<User, Error, ProfileUpdate
     async onSuccess(user) {
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
       queryClient.setQueryData(PROFILE_KEY, user);
-      await persister.flushChanges();
+      // The response can arrive after a sign-out.
+      if (runtime.sessionStore.getState().account === account) {
+        await Promise.allSettled([runtime.storeProfile(user), persister.flushChanges()]);
+      }
     },
   });
 }

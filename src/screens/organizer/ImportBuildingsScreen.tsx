@@ -9,7 +9,7 @@ import { Header } from '../../components/ui/Header';
 import { Screen, StickyBar } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { MAX_FILE_MEGABYTES, useBuildingImport } from '../../hooks/planning/useBuildingImport';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import type { ScreenProps } from '../../navigation/stack';
 
 export function ImportBuildingsScreen({
@@ -23,7 +23,7 @@ export function ImportBuildingsScreen({
   const doneTitle =
     result &&
     t('imports.doneTitle', { count: result.newBuildingCount + result.updatedBuildingCount });
-  useAnnouncement(doneTitle);
+  useSpokenMessage(doneTitle);
 
   function renderStep(): ReactElement {
     if (doneTitle) {

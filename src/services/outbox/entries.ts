@@ -43,10 +43,10 @@ export function getPendingLogs(entries: OutboxEntry[]): DoorLogEntry[] {
     .filter(entry => !undoneLogIds.has(entry.log.id));
 }
 
-/** Sums pending doors by building id and by campaign id. */
-export function sumPendingDoors(entries: OutboxEntry[]): Map<string, number> {
+/** Sums doors by building id and by campaign id. */
+export function sumDoors(entries: DoorLogEntry[]): Map<string, number> {
   const sums = new Map<string, number>();
-  for (const { log, campaignId } of getPendingLogs(entries)) {
+  for (const { log, campaignId } of entries) {
     for (const id of [log.buildingId, campaignId]) {
       sums.set(id, (sums.get(id) ?? 0) + log.knocked);
     }

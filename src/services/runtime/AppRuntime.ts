@@ -75,8 +75,13 @@ export class AppRuntime {
 
   async signIn({ token, user }: SignInResult): Promise<void> {
     await this.device.keychain.writeToken(token);
-    await this.device.storage.setItem(SESSION_USER_KEY, JSON.stringify(user));
+    await this.storeProfile(user);
     await this.openAccount(user, token);
+  }
+
+  /** Kept outside the query cache, so that losing the cache does not reopen Profile setup. */
+  storeProfile(user: User): Promise<void> {
+    return this.device.storage.setItem(SESSION_USER_KEY, JSON.stringify(user));
   }
 
   /** Works offline too; the server's session then ends by its idle timeout. */
