@@ -22,6 +22,10 @@ def list_inputs(request):
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
 async def test_undamaged_request_succeeds(organizer, known_values, operation):
     """If a new route fails here, `known_values` lacks one of its ids or values."""
+    if str(operation) == "DELETE /streets/{street_id}":
+        # Only an empty street can be deleted.
+        await organizer.delete(f"/buildings/{known_values['building_id']}")
+
     response = await operation.send_request(organizer, operation.build_valid_request(known_values))
 
     assert response.is_success, response.text
