@@ -3,12 +3,12 @@ import { useAccount } from '../../contexts/AccountContext';
 import { ApiError } from '../../services/api/errors';
 import type { Schemas } from '../../services/api/types';
 import { postFile } from '../../services/api/upload';
+import { exceedsMegabytes } from '../../utils/fileSize';
 
 type FileKind = Schemas['FileKind'];
 
 export const UPLOAD_MUTATION_KEY = ['upload'];
-const MEGABYTE = 1024 * 1024;
-const MAX_SIZES: Record<FileKind, number> = { image: 20 * MEGABYTE, pdf: 50 * MEGABYTE };
+const MAX_MEGABYTES: Record<FileKind, number> = { image: 20, pdf: 50 };
 
 /** Picks a file and uploads it. The result is null when the user cancels the picker. */
 export function useFileUpload(
@@ -21,8 +21,7 @@ export function useFileUpload(
     async mutationFn(kind) {
       onProgress(0);
       const file = await (kind === 'image' ? pickers.pickImage() : pickers.pickDocument('pdf'));
-      // The server would refuse it too, but only after the whole upload.
-      if (file?.size && file.size > MAX_SIZES[kind]) {
+      if (file && exceedsMegabytes(file.size, MAX_MEGABYTES[kind])) {
         throw new ApiError(413, { code: 'file_too_large', detail: `size=${file.size}` });
       }
       return file && postFile<Schemas['FileRead']>(http, '/files', { file, onProgress });

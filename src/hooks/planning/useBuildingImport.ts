@@ -11,6 +11,7 @@ import {
   type ImportRequest,
   type ImportResult,
 } from '../../services/api/planning';
+import { exceedsMegabytes } from '../../utils/fileSize';
 import { useCampaignMutation } from '../campaigns/useCampaignMutation';
 
 export const MAX_FILE_MEGABYTES = 50;
@@ -70,7 +71,7 @@ export function useBuildingImport(campaignId: string): BuildingImport {
   const picking = useMutation({
     mutationFn: () => runtime.device.pickers.pickDocument('any'),
     onSuccess(pickedFile) {
-      if ((pickedFile?.size ?? 0) > MAX_FILE_MEGABYTES * 1024 ** 2) {
+      if (pickedFile && exceedsMegabytes(pickedFile.size, MAX_FILE_MEGABYTES)) {
         runtime.overlays.showToast(
           t('imports.tooLarge', { megabytes: MAX_FILE_MEGABYTES }),
           'danger',
