@@ -1,14 +1,18 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.events.filters import EventFilter
 from stoopside.events.models import Event, Rsvp, RsvpStatus
 from stoopside.events.schemas import EventRead
-from stoopside.orm import get_row
+from stoopside.orm import get_current_time, get_row
 from stoopside.pagination import Page, PageRequest, fetch_page
+
+
+def match_upcoming_events() -> ColumnElement[bool]:
+    return (Event.ends_at > get_current_time()) & ~Event.cancelled
 
 
 async def read_event(session: AsyncSession, user_id: UUID, event_id: UUID) -> EventRead:

@@ -3,28 +3,27 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.campaigns.models import Campaign, CampaignSignup, CampaignStatus
 from stoopside.door_logs.models import IS_REJECTED, DoorLog
-from stoopside.events.models import Event
+from stoopside.events.queries import match_upcoming_events
 from stoopside.moderation.models import CommentReport
-from stoopside.orm import count_rows, get_current_time
+from stoopside.orm import count_rows
 from stoopside.overview.schemas import CampaignAttention, Overview
 from stoopside.petitions.queries import match_open_petitions
 from stoopside.posts.models import Post
-from stoopside.street_actions.models import StreetAction
+from stoopside.street_actions.queries import match_upcoming_actions
 from stoopside.teams.models import Team, TeamMember
 from stoopside.users.models import User
 
 
 async def read_overview(session: AsyncSession) -> Overview:
-    now = get_current_time()
     count_reported_comments = select(func.count(CommentReport.comment_id.distinct()))
     return Overview(
         open_campaigns=await _list_open_campaigns(session),
         draft_campaign_count=await count_rows(session, Campaign.status == CampaignStatus.DRAFT),
         reported_comment_count=(await session.scalars(count_reported_comments)).one(),
-        post_count=await count_rows(session, Post.published_at <= now),
-        upcoming_event_count=await count_rows(session, Event.ends_at > now, ~Event.cancelled),
+        post_count=(await session.scalars(select(func.count(Post.id)))).one(),
+        upcoming_event_count=await count_rows(session, match_upcoming_events()),
         open_petition_count=await count_rows(session, match_open_petitions()),
-        upcoming_street_action_count=await count_rows(session, StreetAction.starts_at > now),
+        upcoming_street_action_count=await count_rows(session, match_upcoming_actions()),
         member_count=await count_rows(session, ~User.suspended),
     )
 

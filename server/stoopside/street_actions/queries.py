@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.orm import get_current_time
@@ -12,11 +12,15 @@ from stoopside.street_actions.schemas import StreetActionRead
 GRACE_PERIOD = timedelta(minutes=30)
 
 
+def match_upcoming_actions() -> ColumnElement[bool]:
+    return StreetAction.starts_at >= get_current_time() - GRACE_PERIOD
+
+
 async def list_street_actions(
     session: AsyncSession, paging: PageRequest, past: bool, search: str
 ) -> Page[StreetActionRead]:
-    is_past = StreetAction.starts_at < get_current_time() - GRACE_PERIOD
-    statement = select(*StreetAction.__table__.columns).where(is_past if past else ~is_past)
+    is_upcoming = match_upcoming_actions()
+    statement = select(*StreetAction.__table__.columns).where(~is_upcoming if past else is_upcoming)
     if search:
         statement = statement.where(StreetAction.title.icontains(search, autoescape=True))
     return await fetch_page(

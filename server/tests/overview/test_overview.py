@@ -1,5 +1,10 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.actions import create_street_action
 from tests.support.campaigns import log_doors
-from tests.support.feed import create_comment, create_post
+from tests.support.feed import create_comment, create_event, create_post
 
 
 async def get_campaign_attention(organizer):
@@ -32,3 +37,20 @@ async def test_overview_counts_a_comment_reported_twice_once(organizer, voluntee
         await (await create_account()).put(f"/comments/{comment['id']}/report")
 
     assert (await organizer.get_json("/overview"))["reportedCommentCount"] == 1
+
+
+@pytest.mark.parametrize(("start_minutes", "expected_count"), [(60, 1), (-10, 1), (-60, 0)])
+async def test_street_action_is_upcoming_until_its_grace_period_ends(
+    organizer, start_minutes, expected_count
+):
+    await create_street_action(organizer, timedelta(minutes=start_minutes))
+
+    assert (await organizer.get_json("/overview"))["upcomingStreetActionCount"] == expected_count
+
+
+async def test_ended_and_cancelled_events_are_not_upcoming(organizer):
+    await create_event(organizer, start_hours=-1)
+    await create_event(organizer, start_hours=-3)
+    await create_event(organizer, cancelled=True)
+
+    assert (await organizer.get_json("/overview"))["upcomingEventCount"] == 1
