@@ -16,6 +16,8 @@ from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 1970
 MAX_YEAR = 2200
+MIN_INSTANT = datetime(MIN_YEAR, 1, 1, tzinfo=UTC)
+MAX_INSTANT = datetime.max.replace(year=MAX_YEAR, tzinfo=UTC)
 MAX_COUNT = 100_000_000
 
 # The default of a PATCH field: the field may be absent, and is null only if its type allows it.
@@ -43,7 +45,8 @@ def limit_text(min_length: int, max_length: int) -> StringConstraints:
 
 
 def normalize_instant(value: datetime) -> datetime:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
+    # The range is in UTC, because responses and cursors validate the stored value again.
+    if not MIN_INSTANT <= value <= MAX_INSTANT:
         raise ValueError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}.")
     return value.astimezone(UTC)
 

@@ -1,6 +1,8 @@
 import asyncio
 from collections import Counter
 
+import pytest
+
 from tests.support.campaigns import log_doors
 
 
@@ -73,6 +75,13 @@ async def test_capacity_cannot_fall_below_member_count(organizer, member, lead, 
     response = await organizer.patch(f"/teams/{team['id']}", json={"capacity": 1})
 
     assert list(response.json()["fieldErrors"]) == ["capacity"]
+
+
+@pytest.mark.parametrize("meet_at", ["1970-01-01T00:00:00+01:00", "2200-12-31T23:30:00-01:00"])
+async def test_meeting_time_whose_utc_year_is_out_of_range_is_refused(organizer, team, meet_at):
+    response = await organizer.patch(f"/teams/{team['id']}", json={"meetAt": meet_at})
+
+    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["meetAt"])
 
 
 async def test_meeting_change_is_mailed_in_local_time(organizer, member, team, mail_sink):
