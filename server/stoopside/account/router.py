@@ -14,7 +14,7 @@ router = APIRouter(tags=["account"])
 
 @router.get("/me/stats")
 async def get_account_stats(session: DatabaseSession, user: CurrentUser) -> AccountStats:
-    return await read_account_stats(session, user.id)
+    return await read_account_stats(session, user)
 
 
 @router.get("/me/export")

@@ -15,6 +15,7 @@ from stoopside.buildings.models import (
 from stoopside.buildings.schemas import BuildingCreate, BuildingUpdate
 from stoopside.buildings.totals import lock_buildings
 from stoopside.campaigns.locks import lock_campaign
+from stoopside.campaigns.queries import get_visible_campaign
 from stoopside.errors import ConflictError, InvalidFieldsError
 from stoopside.orm import count_rows, get_record
 from stoopside.streets.models import Street
@@ -126,6 +127,7 @@ async def _lock_for_update(
         return await _lock_with_campaign(session, building_id)
     await lock_buildings(session, [building_id], user.id)
     building = await get_record(session, Building, building_id)
+    await get_visible_campaign(session, user, building.campaign_id)
     require_access = require_member if body.model_fields_set == MEMBER_FIELDS else require_lead
     await require_access(session, user, building.team_id)
     return building

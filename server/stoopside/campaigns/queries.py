@@ -20,11 +20,16 @@ async def get_visible_campaign(
 ) -> Campaign:
     """Load a campaign. A draft does not exist for anyone but organizers."""
     campaign = await session.scalar(
-        select(Campaign).where(Campaign.id == campaign_id, _match_visible(user))
+        select(Campaign).where(Campaign.id == campaign_id, match_visible_campaigns(user))
     )
     if campaign is None:
         raise NotFoundError(f"Campaign id={campaign_id} does not exist")
     return campaign
+
+
+async def is_draft_campaign(session: AsyncSession, campaign_id: UUID) -> bool:
+    status = await session.scalar(select(Campaign.status).where(Campaign.id == campaign_id))
+    return status == CampaignStatus.DRAFT
 
 
 async def read_campaign(session: AsyncSession, user: Principal, campaign_id: UUID) -> CampaignRead:
@@ -54,7 +59,7 @@ async def list_campaigns(
     )
 
 
-def _match_visible(user: Principal) -> ColumnElement[bool]:
+def match_visible_campaigns(user: Principal) -> ColumnElement[bool]:
     return true() if user.is_organizer else Campaign.status != CampaignStatus.DRAFT
 
 
@@ -85,5 +90,5 @@ def _select_campaigns(user: Principal) -> Select[*tuple[Any, ...]]:
         )
         .join_from(Campaign, totals, true())
         .outerjoin(my_team, true())
-        .where(_match_visible(user))
+        .where(match_visible_campaigns(user))
     )

@@ -7,6 +7,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from stoopside.buildings.queries import get_recent_versions, list_progress
+from stoopside.campaigns.queries import is_draft_campaign
 from stoopside.database import SessionFactory
 from stoopside.door_logs.dependencies import wait_for_queued_writes
 from stoopside.live.connection import LiveConnection, broadcast_frame
@@ -28,12 +29,16 @@ class CampaignChannel:
 
     One task reads and sends, so frames are in order. It sends at once when idle, and changes
     that arrive during a broadcast are coalesced into the next frame.
+
+    A draft's frames go to organizers only. Other subscriptions are suspended instead of removed,
+    because the app does not subscribe again when the campaign reopens.
     """
 
     def __init__(self, campaign_id: UUID, session_factory: SessionFactory) -> None:
         self.subscribers: set[LiveConnection] = set()
         self._campaign_id = campaign_id
         self._session_factory = session_factory
+        self._is_draft = False
         self._new_subscribers: set[LiveConnection] = set()
         self._changed_building_ids: set[UUID] = set()
         self._sent_building_versions: dict[UUID, int] = {}
@@ -59,7 +64,7 @@ class CampaignChannel:
 
     def send_invalidation(self) -> None:
         frame = InvalidateFrame(type="invalidate", campaign_id=self._campaign_id)
-        broadcast_frame(self.subscribers, frame)
+        broadcast_frame(self._get_recipients(), frame)
         self._has_work.set()
 
     async def resynchronize_totals(self) -> None:
@@ -74,6 +79,11 @@ class CampaignChannel:
             for building_id, version in versions.items()
             if version > self._sent_building_versions.get(building_id, 0)
         )
+
+    def _get_recipients(self) -> set[LiveConnection]:
+        if self._is_draft:
+            return {connection for connection in self.subscribers if connection.user.is_organizer}
+        return self.subscribers
 
     async def _run_broadcasts(self) -> None:
         while await self._has_work.wait() and self.subscribers:
@@ -90,9 +100,14 @@ class CampaignChannel:
 
     async def _broadcast_totals(self, building_ids: set[UUID]) -> None:
         async with self._session_factory() as session:
-            # Streets are read last, so that the total includes every building of the frame.
+            # Streets are read second, so that the total includes every building of the frame.
             buildings = await list_progress(session, building_ids) if building_ids else []
             streets = await read_street_progress(session, self._campaign_id, self._sent_streets)
+            was_draft = self._is_draft
+            self._is_draft = await is_draft_campaign(session, self._campaign_id)
+        if was_draft and not self._is_draft:
+            self.send_invalidation()
+        recipients = self._get_recipients()
         snapshot = TotalFrame(
             type="total",
             campaign_id=self._campaign_id,
@@ -100,7 +115,7 @@ class CampaignChannel:
             streets=list(streets.values()),
             buildings=buildings,
         )
-        new_subscribers, self._new_subscribers = self._new_subscribers & self.subscribers, set()
+        new_subscribers, self._new_subscribers = self._new_subscribers & recipients, set()
         if new_subscribers:
             broadcast_frame(new_subscribers, snapshot)
 
@@ -111,7 +126,7 @@ class CampaignChannel:
                 if street is not self._sent_streets.get(street.id)
             ]
             update = snapshot.model_copy(update={"streets": changed_streets})
-            broadcast_frame(self.subscribers - new_subscribers, update)
+            broadcast_frame(recipients - new_subscribers, update)
         self._sent_streets = streets
         self._sent_building_versions |= {building.id: building.version for building in buildings}
 

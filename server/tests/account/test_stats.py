@@ -21,3 +21,9 @@ async def test_rsvp_to_a_cancelled_event_is_not_counted(organizer, member, activ
     await organizer.patch(f"/events/{activity.event['id']}", json={"cancelled": True})
 
     assert (await member.get_json("/me/stats"))["upcomingRsvpCount"] == 0
+
+
+async def test_team_of_a_draft_campaign_is_not_counted(member, set_campaign_status):
+    await set_campaign_status("draft")
+
+    assert (await member.get_json("/me/stats"))["teamCount"] == 0

@@ -104,6 +104,12 @@ async def test_lead_cannot_mark_a_building_of_another_team(lead, create_building
     assert (await patch_building(lead, building, status="done")).status_code == 403
 
 
+async def test_lead_cannot_mark_a_building_of_a_draft(lead, building, set_campaign_status):
+    await set_campaign_status("draft")
+
+    assert (await patch_building(lead, building, status="done")).status_code == 404
+
+
 @pytest.mark.parametrize(
     ("address", "street_name", "expected"),
     [
