@@ -1,4 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { createCanvass, openMyTeam } from '../support/campaigns';
 import { ONE_PIXEL_PNG, PDF_CONTENT } from '../support/files';
 import { launchCampaignTools, listRecords, saveForm } from '../support/organizer';
@@ -48,6 +49,16 @@ it('zooms an image', async () => {
   await phone.pressButton('Zoom in');
 
   expect(phone.getByText('150%')).toBeOnTheScreen();
+});
+
+it('says that an image cannot be opened when it fails to decode', async () => {
+  const phone = await launchWithMaterial(ONE_PIXEL_PNG);
+  await openMaterial(phone);
+  await phone.findByText('100%');
+
+  fireEvent(phone.UNSAFE_getByType(Image), 'error');
+
+  expect(phone.getByText("Couldn't open this file")).toBeOnTheScreen();
 });
 
 it('lets an organizer upload a PDF', async () => {

@@ -4,8 +4,9 @@ import {
   type FakeDeviceServices,
 } from '../device/createFakeDeviceServices';
 import { FakeKeychain, FakeStorage } from '../device/FakeStorage';
-import { BrowserDatePicker, BrowserPdfView } from './browserComponents';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserFiles, chooseBrowserFile } from './browserFiles';
+import { BrowserPdfView } from './BrowserPdfView';
 import { LeafletMapView } from './LeafletMapView';
 
 export type PreviewDevice = DeviceServices & Omit<FakeDeviceServices, 'files'>;

@@ -26,10 +26,21 @@ textarea {
 .fill {
   width: 100%;
   height: 100%;
-  border: 0;
 }
 .fill.leaflet-container {
   background: transparent;
+}
+.pdf-pages {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  gap: 10px;
+  align-content: safe center;
+  overflow-y: auto;
+
+  > img {
+    width: 100%;
+  }
 }
 .date-picker {
   padding: 12px;

@@ -48,6 +48,7 @@ const STEPS_BY_ROLE = {
     'Team-closed': [...profile, 'My teams', /Fix the Boilers/],
     WalkMap: [...team, 'Map of the walk'],
     Material: [...team, { tab: 'Materials' }, /^Window poster/],
+    'Material-pdf': [...team, { tab: 'Materials' }, /^Door script/],
     BuildingLog: [...team, /^Next: /],
     ChoiceSheet: [...team, /^Next: /, 'More options'],
     UncountedLogs: [

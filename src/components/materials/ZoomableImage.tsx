@@ -22,8 +22,14 @@ function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+interface Props {
+  uri: string;
+  label: string;
+  onError: () => void;
+}
+
 /** Pinch and drag, or use the buttons. */
-export function ZoomableImage({ uri, label }: { uri: string; label: string }): ReactElement {
+export function ZoomableImage({ uri, label, onError }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
@@ -60,6 +66,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
             source={{ uri }}
             resizeMode="contain"
             resizeMethod="scale"
+            onError={onError}
             style={[StyleSheet.absoluteFill, { transform }]}
           />
         </View>

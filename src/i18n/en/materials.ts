@@ -2,6 +2,8 @@ export const materialStrings = {
   materials: {
     kind: { pdf: 'PDF', image: 'Image' },
     saved: 'Saved for offline',
+    offlineSaved: 'this file is saved on this phone',
+    offlineNotSaved: "this file isn't saved on this phone yet",
     emptyTitle: 'No materials yet',
     emptyMessage: 'Scripts and leaflets from the organizers appear here.',
     page: 'Page {{pageNumber}} of {{pageCount}}',
