@@ -8,6 +8,7 @@ import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { MetaLine } from '../ui/MetaLine';
 import { Screen, StickyBar } from '../ui/Screen';
+import { ModalToast } from '../ui/Toast';
 
 interface Props extends Pick<
   MapFrameProps,
@@ -46,6 +47,7 @@ export function MapEditorModal({
         </MapFrame>
         <StickyBar>{children}</StickyBar>
       </Screen>
+      <ModalToast />
     </Modal>
   );
 }

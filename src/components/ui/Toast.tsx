@@ -12,22 +12,27 @@ import { NoticeRow } from './NoticeRow';
 
 const DURATIONS_MS = { success: 2500, warning: 6000, danger: 6000 };
 
-/** iOS presents sheets and modals above the root view, where they would cover the toast. */
-function TopLayer({ children }: { children: ReactElement }): ReactElement {
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {children}
-    </FullWindowOverlay>
-  ) : (
-    children
+function ToastMessage(): ReactElement | null {
+  const styles = useStyles();
+  const toast = useStore(useOverlays().store, state => state.toast);
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT + spacing.sm;
+  return (
+    toast && (
+      <View accessible role="alert" style={[styles.toast, { top }]}>
+        <NoticeRow
+          message={toast.message}
+          tone={toast.tone}
+          icon={toast.tone === 'success' ? CircleCheck : CircleAlert}
+        />
+      </View>
+    )
   );
 }
 
+/** Shows, announces and dismisses `overlays.showToast`. It is mounted once, at the root. */
 export function Toast(): ReactElement | null {
-  const styles = useStyles();
   const { store } = useOverlays();
   const toast = useStore(store, state => state.toast);
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT + spacing.sm;
 
   useEffect(() => {
     if (toast) {
@@ -37,19 +42,19 @@ export function Toast(): ReactElement | null {
     }
   }, [store, toast]);
 
-  return (
-    toast && (
-      <TopLayer>
-        <View accessible role="alert" style={[styles.toast, { top }]}>
-          <NoticeRow
-            message={toast.message}
-            tone={toast.tone}
-            icon={toast.tone === 'success' ? CircleCheck : CircleAlert}
-          />
-        </View>
-      </TopLayer>
-    )
+  // iOS presents sheets and modals above the root view, where they would cover the toast.
+  return toast && Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      <ToastMessage />
+    </FullWindowOverlay>
+  ) : (
+    <ToastMessage />
   );
+}
+
+/** The last child of a Modal. On Android a Modal is a separate window, which covers the root's toast. */
+export function ModalToast(): ReactElement | null {
+  return Platform.OS === 'ios' ? null : <ToastMessage />;
 }
 
 const useStyles = createStyles(colors => ({
