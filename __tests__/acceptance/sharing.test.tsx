@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { createCampaign } from '../support/campaigns';
+import { createCampaign, openCampaign } from '../support/campaigns';
 import { createEvent, createPost, openEvent } from '../support/feed';
 import { launchApp } from '../support/phone';
 import { apiUrl, createOrganizer } from '../support/server';
@@ -35,6 +35,18 @@ it("shares an event's time and place", async () => {
 
   expect(phone.device.sharing.sharedMessages[0].message).toContain(
     'Sat, Jan 17, 2099 · 11:00\u00A0AM · Marcus Garvey Park',
+  );
+});
+
+it("shares a campaign's name and link", async () => {
+  const campaign = await createCampaign(organizer);
+  const phone = await launchApp(organizer);
+  await openCampaign(phone);
+
+  await phone.pressButton('Share Warm Homes');
+
+  expect(phone.device.sharing.sharedMessages[0].message).toBe(
+    `Warm Homes\nCome knock on doors with us.\n${apiUrl}/share/campaigns/${campaign.id}`,
   );
 });
 

@@ -15,8 +15,17 @@ import { createAccount, createOrganizer } from '../support/server';
 async function openTeamList(phone) {
   await phone.pressTab('Door to Door');
   await phone.pressButton('Sign up for Warm Homes');
-  await phone.pressButton(/^Join a team/);
 }
+
+it('lists the teams after one tap on Sign up', async () => {
+  await createCanvass();
+  const phone = await launchApp(await createAccount('Jo Chen'));
+  await phone.pressTab('Door to Door');
+
+  await phone.pressButton('Sign up for Warm Homes');
+
+  expect(await phone.findByRole('button', { name: 'Join Team 1' })).toBeOnTheScreen();
+});
 
 it('check 5: a third user who tries to join a team of two sees "Team full"', async () => {
   const organizer = await createOrganizer();
@@ -166,5 +175,5 @@ it('offers to sign up on a building that the user cannot log yet', async () => {
   await phone.pressButton(/^142 West 120 Street/);
 
   await phone.findByText(/^Only the team/);
-  expect(phone.getByRole('button', { name: 'Sign up' })).toBeOnTheScreen();
+  expect(phone.getByRole('button', { name: 'Sign up for Warm Homes' })).toBeOnTheScreen();
 });

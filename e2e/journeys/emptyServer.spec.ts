@@ -66,7 +66,6 @@ test('an empty server gets to a volunteer logging doors through the screens alon
   await completeProfile(volunteer, 'Maya Brooks');
   await volunteer.pressTab('Door to Door');
   await volunteer.pressButton('Sign up for Warm Homes');
-  await volunteer.pressButton(/^Join a team/);
   await volunteer.pressButton('Join Team 1');
   await volunteer.pressButton('Next: 146 West 120 Street');
   await volunteer.enterText('Doors knocked', '5');

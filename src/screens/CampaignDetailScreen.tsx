@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CampaignActionBar } from '../components/campaigns/CampaignActionBar';
 import { CampaignMenuButton } from '../components/campaigns/CampaignMenuButton';
 import { CampaignOverview } from '../components/campaigns/CampaignOverview';
+import { CampaignShareButton } from '../components/campaigns/CampaignShareButton';
 import { LiveBadge } from '../components/campaigns/LiveBadge';
 import { Header } from '../components/ui/Header';
 import { QueryView } from '../components/ui/QueryView';
@@ -28,7 +29,10 @@ export function CampaignDetailScreen({ route }: ScreenProps<'CampaignDetail'>): 
         {campaign => (
           <>
             <CampaignOverview campaign={campaign} />
-            <CampaignActionBar campaign={campaign} />
+            <CampaignActionBar
+              campaign={campaign}
+              trailing={campaign.status === 'open' && <CampaignShareButton campaign={campaign} />}
+            />
           </>
         )}
       </QueryView>

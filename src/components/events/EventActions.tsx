@@ -3,8 +3,8 @@ import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { createStyles } from '../../contexts/ThemeContext';
 import { useSaveToCalendar } from '../../hooks/events/useSaveToCalendar';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useShare } from '../../hooks/useShare';
@@ -21,7 +21,6 @@ export function EventActions({
   isClosed: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const calendarSave = useSaveToCalendar();
   const { id, title } = event;
   const detail = `${useDateFormat().formatDateTime(event.startsAt)} · ${event.placeName}`;
@@ -55,17 +54,15 @@ export function EventActions({
         <IconButton
           label={t('sharing.copyLink', { title })}
           icon={Link}
-          background="surface"
+          isOutlined
           onPress={copyLink}
-          style={styles.copy}
         />
       </Row>
     </Row>
   );
 }
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   sharing: { flexGrow: 1 },
-  copy: { width: 48, height: 48, borderWidth: 1, borderColor: colors.inputBorder },
-}));
+});

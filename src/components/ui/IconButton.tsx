@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { IconComponent } from '../../constants/icon';
 import { type ColorName, radii } from '../../constants/theme';
-import { useTheme } from '../../contexts/ThemeContext';
+import { createStyles, useTheme } from '../../contexts/ThemeContext';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -11,6 +11,8 @@ interface Props {
   onPress: () => void;
   color?: ColorName;
   background?: ColorName;
+  /** Matches an outlined Button beside it. */
+  isOutlined?: boolean;
   isDisabled?: boolean;
   /** Makes the button a switch. */
   isChecked?: boolean;
@@ -23,10 +25,12 @@ export function IconButton({
   onPress,
   color = 'text',
   background = 'transparent',
+  isOutlined,
   isDisabled,
   isChecked,
   style,
 }: Props): ReactElement {
+  const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Touchable
@@ -38,6 +42,7 @@ export function IconButton({
       style={[
         styles.button,
         { backgroundColor: colors[background] },
+        isOutlined && styles.outlined,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -47,7 +52,14 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  outlined: {
+    width: 48,
+    height: 48,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
   disabled: { opacity: 0.45 },
-});
+}));

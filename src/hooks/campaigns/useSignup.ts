@@ -5,12 +5,16 @@ import { useOverlays } from '../../contexts/RuntimeContext';
 import { createSignup, deleteSignup } from '../../services/api/campaigns';
 import { useCampaignMutation } from './useCampaignMutation';
 
-export function useSignUp(campaignId: string): UseMutationResult<void, Error, void> {
+export function useSignUp(
+  campaignId: string,
+  onSignedUp: () => void,
+): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const overlays = useOverlays();
   return useCampaignMutation(campaignId, async http => {
     await createSignup(http, campaignId);
     overlays.showToast(t('campaigns.signedUp'));
+    onSignedUp();
   });
 }
 
