@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CampaignMap } from '../components/campaigns/CampaignMap';
 import { CampaignTotal } from '../components/campaigns/CampaignTotal';
@@ -11,9 +12,13 @@ import { useCampaign } from '../hooks/campaigns/useCampaigns';
 import type { ScreenProps } from '../navigation/stack';
 
 export function CampaignMapScreen({ route }: ScreenProps<'CampaignMap'>): ReactElement {
+  const { t } = useTranslation();
   const query = useCampaign(route.params.campaignId);
   return (
-    <Screen header={<Header title={query.data?.name} />} savedAt={query.dataUpdatedAt}>
+    <Screen
+      header={<Header title={query.data?.name ?? t('campaigns.title')} />}
+      savedAt={query.dataUpdatedAt}
+    >
       <QueryView query={query} skeleton={<Skeleton blockHeights={[520, 64]} />}>
         {campaign => (
           <>

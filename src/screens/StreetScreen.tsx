@@ -26,7 +26,7 @@ export function StreetScreen({ route }: ScreenProps<'Street'>): ReactElement {
 
   return (
     <Screen header={<Header title={street?.name} />} savedAt={query.dataUpdatedAt}>
-      <QueryView query={query} skeleton={<Skeleton rowCount={10} />}>
+      <QueryView query={query} skeleton={<Skeleton blockHeights={[42]} rowCount={10} />}>
         {() => (
           <List
             data={buildings}

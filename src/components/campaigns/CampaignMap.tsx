@@ -6,6 +6,7 @@ import { useCampaignBuildings } from '../../hooks/buildings/useBuildings';
 import type { Campaign } from '../../services/api/campaigns';
 import { getBounds, getPolygonCorners } from '../../utils/geo';
 import { BuildingsMap } from '../map/BuildingsMap';
+import { MapLoadNotice } from '../map/MapLoadNotice';
 
 interface Props extends Pick<Campaign, 'areaPolygon'> {
   campaignId: string;
@@ -15,10 +16,11 @@ interface Props extends Pick<Campaign, 'areaPolygon'> {
 }
 
 export const CampaignMap = memo(
-  ({ campaignId, areaPolygon, ...frameProps }: Props): ReactElement | null => {
+  ({ campaignId, areaPolygon, children, ...frameProps }: Props): ReactElement | null => {
     const navigation = useNavigation();
     const { colors } = useTheme();
-    const buildings = useCampaignBuildings(campaignId).data ?? [];
+    const query = useCampaignBuildings(campaignId);
+    const buildings = query.data ?? [];
     const corners = getPolygonCorners(areaPolygon);
     const framedPoints = areaPolygon ? corners : buildings;
     if (framedPoints.length === 0) {
@@ -33,7 +35,10 @@ export const CampaignMap = memo(
           navigation.navigate('BuildingLog', { campaignId, teamId, buildingId: id })
         }
         {...frameProps}
-      />
+      >
+        {children}
+        {!query.data && <MapLoadNotice hasFailed={query.isError} onRetry={query.refetch} />}
+      </BuildingsMap>
     );
   },
 );

@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { MapMarker } from '../../device/componentProps';
 import type { Building } from '../../services/api/buildings';
-import { ClusterIndex, type PointGroup } from '../../utils/clustering';
+import {
+  CLUSTER_SIZE,
+  ClusterIndex,
+  type PointGroup,
+  SINGLE_POINT_SIZE,
+} from '../../utils/clustering';
 import { type Bounds, getBounds, type Point } from '../../utils/geo';
 import { StatusMark } from '../ui/StatusMark';
-import { CLUSTER_SIZE, ClusterMark } from './ClusterMark';
+import { ClusterMark } from './ClusterMark';
 import { MapFrame, type MapFrameProps } from './MapFrame';
 
-const BUILDING_MARK_SIZE = 18;
 const CLUSTER_FOCUS_SPAN_DEGREES = 0.001;
 
 type MappedBuilding = Pick<Building, 'lat' | 'lng' | 'address' | 'status'>;
 
-interface Props<Item> extends Omit<MapFrameProps, 'label' | 'onVisibleBoundsChange'> {
+interface Props<Item> extends Omit<MapFrameProps, 'label' | 'onLayout' | 'onVisibleBoundsChange'> {
   buildings: Item[];
   onBuildingPress?: (building: Item) => void;
 }
@@ -37,7 +41,7 @@ export function BuildingsMap<Item extends MappedBuilding>({
   ...frameProps
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
-  const mapWidth = useWindowDimensions().width;
+  const [mapWidth, setMapWidth] = useState(useWindowDimensions().width);
   const [focusBounds, setFocusBounds] = useState<Bounds | null>(null);
   const [visibleBounds, setVisibleBounds] = useState(bounds);
   const index = useClusterIndex(buildings);
@@ -46,7 +50,8 @@ export function BuildingsMap<Item extends MappedBuilding>({
     [index, visibleBounds, mapWidth],
   );
 
-  function buildMarker({ id, point, pointIndexes }: PointGroup): MapMarker {
+  function buildMarker({ point, pointIndexes }: PointGroup): MapMarker {
+    const id = `${pointIndexes[0]}:${pointIndexes.length}`;
     const members = pointIndexes.map(i => buildings[i]).filter(member => member !== undefined);
     const [building] = members;
     if (building && members.length === 1) {
@@ -54,9 +59,9 @@ export function BuildingsMap<Item extends MappedBuilding>({
         id,
         point,
         label: `${building.address}, ${t(`buildings.status.${building.status}`)}`,
-        view: <StatusMark status={building.status} size={BUILDING_MARK_SIZE} />,
+        view: <StatusMark status={building.status} size={SINGLE_POINT_SIZE} />,
         viewKey: building.status,
-        size: BUILDING_MARK_SIZE,
+        size: SINGLE_POINT_SIZE,
         onPress: () => onBuildingPress?.(building),
       };
     }
@@ -83,6 +88,8 @@ export function BuildingsMap<Item extends MappedBuilding>({
       focusBounds={focusBounds}
       markers={[...groups.map(buildMarker), ...markers]}
       onVisibleBoundsChange={setVisibleBounds}
+      // A covered screen can be laid out with no width.
+      onLayout={({ nativeEvent }) => setMapWidth(nativeEvent.layout.width || mapWidth)}
       {...frameProps}
     />
   );

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
+import { CLUSTER_SIZE } from '../../utils/clustering';
 import { Text } from '../ui/Text';
 
-export const CLUSTER_SIZE = 44;
 const CENTER = CLUSTER_SIZE / 2;
 const RING_RADIUS = 17;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;

@@ -1,7 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useDevice } from '../../contexts/RuntimeContext';
 import { createStyles, useTheme } from '../../contexts/ThemeContext';
 import type { MapViewProps } from '../../device/componentProps';
@@ -11,12 +11,19 @@ export interface MapFrameProps extends Omit<MapViewProps, 'scheme'> {
   /** A screen reader treats the map as one image with this label. */
   label: string;
   style: StyleProp<ViewStyle>;
+  onLayout?: ViewProps['onLayout'];
   /** Controls that float above the map. */
   children?: ReactNode;
 }
 
 /** The device's map, or a notice when this build has none. */
-export function MapFrame({ label, style, children, ...mapProps }: MapFrameProps): ReactElement {
+export function MapFrame({
+  label,
+  style,
+  onLayout,
+  children,
+  ...mapProps
+}: MapFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { scheme, colors } = useTheme();
@@ -33,7 +40,7 @@ export function MapFrame({ label, style, children, ...mapProps }: MapFrameProps)
     );
   }
   return (
-    <View style={[styles.frame, style]}>
+    <View onLayout={onLayout} style={[styles.frame, style]}>
       <View
         accessible
         role="img"
