@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stoopside.orm import Base, Record, build_search_index, get_current_time
@@ -10,7 +10,11 @@ from stoopside.orm import Base, Record, build_search_index, get_current_time
 
 class Event(Record):
     __tablename__ = "events"
-    __table_args__ = (Index(None, "starts_at", "id"), build_search_index("title"))
+    __table_args__ = (
+        Index(None, "starts_at", "id"),
+        Index("ix_events_featured", "starts_at", "id", postgresql_where=text("featured")),
+        build_search_index("title"),
+    )
 
     title: Mapped[str]
     description: Mapped[str]
@@ -27,6 +31,10 @@ class Event(Record):
     @property
     def has_ended(self) -> bool:
         return self.ends_at <= get_current_time()
+
+
+EVENT_DURATION = Event.ends_at - Event.starts_at
+Index("ix_events_duration", EVENT_DURATION)
 
 
 class RsvpStatus(StrEnum):

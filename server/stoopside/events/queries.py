@@ -1,11 +1,11 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.events.filters import EventFilter
-from stoopside.events.models import Event, Rsvp, RsvpStatus
+from stoopside.events.models import EVENT_DURATION, Event, Rsvp, RsvpStatus
 from stoopside.events.schemas import EventRead
 from stoopside.orm import get_current_time, get_row
 from stoopside.pagination import Page, PageRequest, fetch_page
@@ -23,8 +23,7 @@ async def read_event(session: AsyncSession, user_id: UUID, event_id: UUID) -> Ev
 async def list_events(
     session: AsyncSession, user_id: UUID, paging: PageRequest, event_filter: EventFilter
 ) -> Page[EventRead]:
-    is_past = Event.ends_at <= event_filter.boundary
-    statement = _select_events(user_id).where(is_past if event_filter.past else ~is_past)
+    statement = _select_events(user_id).where(_match_period(event_filter))
     if event_filter.going:
         statement = statement.where(_select_going(user_id).exists())
     if event_filter.featured:
@@ -43,6 +42,15 @@ async def list_events(
 
 def select_attendee_ids(event_id: UUID) -> Select[UUID]:
     return select(Rsvp.user_id).filter_by(event_id=event_id, status=RsvpStatus.GOING)
+
+
+def _match_period(event_filter: EventFilter) -> ColumnElement[bool]:
+    """`ends_at` decides. The implied bound on `starts_at` is where the index scan begins."""
+    boundary = literal(event_filter.boundary, Event.ends_at.type)
+    if event_filter.past:
+        return (Event.ends_at <= boundary) & (Event.starts_at < boundary)
+    max_duration = select(func.max(EVENT_DURATION)).correlate(None).scalar_subquery()
+    return (Event.ends_at > boundary) & (Event.starts_at > boundary - max_duration)
 
 
 def _select_going(user_id: UUID) -> Select[UUID]:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, update
+from sqlalchemy import ColumnElement, and_, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.errors import NotFoundError
@@ -47,9 +47,10 @@ async def mark_all_entries_read(session: AsyncSession, user_id: UUID) -> None:
 
 def _match_inbox(user_id: UUID) -> ColumnElement[bool]:
     """The notification of a post quotes it, so deleting the post hides the notification too."""
-    post_exists = exists().where(Post.id == Notification.subject_id)
+    # With EXISTS under OR, PostgreSQL would read the id of every post for each request.
+    post_id = select(Post.id).where(Post.id == Notification.subject_id).scalar_subquery()
     return and_(
         InboxEntry.user_id == user_id,
         InboxEntry.notification_id == Notification.id,
-        or_(Notification.subject_kind != SubjectKind.POST, post_exists),
+        or_(Notification.subject_kind != SubjectKind.POST, post_id.is_not(None)),
     )

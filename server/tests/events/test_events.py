@@ -31,6 +31,12 @@ async def test_past_events_are_listed_newest_first(organizer):
     assert await list_titles(organizer, past=True) == ["Newer", "Older"]
 
 
+async def test_running_event_is_not_past(organizer):
+    await create_event(organizer, start_hours=-48, end_hours=48)
+
+    assert await list_titles(organizer, past=True) == []
+
+
 async def test_going_filter_lists_only_my_events(organizer, volunteer):
     await set_rsvp(volunteer, await create_event(organizer, title="Mine"))
     await set_rsvp(volunteer, await create_event(organizer, title="Declined"), "notGoing")

@@ -2,13 +2,14 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event, insert
+from sqlalchemy import insert
 
 from stoopside.comments.models import Comment
 from stoopside.events.models import Event
 from stoopside.orm import get_current_time
 from stoopside.posts.models import Post
 from tests.support.feed import create_post
+from tests.support.statements import record_statements
 
 
 def build_row(model, post):
@@ -27,15 +28,8 @@ async def insert_rows(session_factory, model, row, row_count):
 
 
 async def count_queries(session_factory, account, path):
-    engine = session_factory.kw["bind"].sync_engine
-    statements = []
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement)
-    await account.list_items(path)
-    event.remove(engine, "before_cursor_execute", record_statement)
+    with record_statements(session_factory) as statements:
+        await account.list_items(path)
     return len(statements)
 
 
