@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from stoopside.buildings.models import Building
 from stoopside.door_logs.models import DoorLog
@@ -11,22 +10,18 @@ from stoopside.orm import get_row
 from stoopside.pagination import Page, PageRequest, fetch_page
 from stoopside.users.models import User
 
-_corrector = aliased(User)
+_select_name = select(User.display_name)
+_select_building = select().where(Building.id == DoorLog.building_id)
 
-SELECT_LOGS = (
-    select(
-        *DoorLog.__table__.columns,
-        User.display_name.label("author_name"),
-        _corrector.display_name.label("corrected_by_name"),
-        Building.address,
-        Building.door_count.label("building_door_count"),
-        Building.doors_knocked.label("building_doors_knocked"),
-    )
-    .join_from(DoorLog, Building)
-    .outerjoin(User, User.id == DoorLog.user_id)
-    .outerjoin(_corrector, _corrector.id == DoorLog.corrected_by_id)
-    .where(~DoorLog.removed)
-)
+# Subqueries run after the LIMIT. With joins, PostgreSQL first joins all the logs of a team.
+SELECT_LOGS = select(
+    *DoorLog.__table__.columns,
+    _select_name.where(User.id == DoorLog.user_id).label("author_name"),
+    _select_name.where(User.id == DoorLog.corrected_by_id).label("corrected_by_name"),
+    _select_building.add_columns(Building.address).label("address"),
+    _select_building.add_columns(Building.door_count).label("building_door_count"),
+    _select_building.add_columns(Building.doors_knocked).label("building_doors_knocked"),
+).where(~DoorLog.removed)
 
 
 def match_team_logs(team_id: UUID) -> ColumnElement[bool]:
