@@ -1,5 +1,5 @@
 import { LiveProgress } from '../../../src/services/live/LiveProgress';
-import { campaignKeys } from '../../../src/services/query/campaignKeys';
+import { buildingKeys, campaignKeys, doorLogKeys } from '../../../src/services/query/campaignKeys';
 import { createQueryClient } from '../../../src/services/query/queryClient';
 
 let queryClient;
@@ -49,4 +49,62 @@ it('prefers a response to a frame that arrived before the request', () => {
   const applyNewerTotal = progress.trackCampaignTotals();
 
   expect(applyNewerTotal({ id: 'campaign', doorsKnocked: 12 }).doorsKnocked).toBe(12);
+});
+
+describe('a changed building', () => {
+  const log = { id: 'log', buildingId: 'building' };
+
+  function applyBuilding() {
+    progress.applyBuildings([{ id: 'building', doorsKnocked: 4, version: 2 }]);
+  }
+
+  function isInvalidated(queryKey) {
+    return queryClient.getQueryState(queryKey).isInvalidated;
+  }
+
+  beforeEach(() => {
+    queryClient.setQueryData(buildingKeys.ofTeam('newTeam'), [
+      { id: 'building', teamId: 'newTeam', doorsKnocked: 0, version: 1 },
+    ]);
+  });
+
+  it("invalidates its team's logs", () => {
+    const queryKey = doorLogKeys.ofTeam('newTeam', 'rejected');
+    queryClient.setQueryData(queryKey, []);
+
+    applyBuilding();
+
+    expect(isInvalidated(queryKey)).toBe(true);
+  });
+
+  it.each([
+    ['rejected', [log]],
+    ['synced', { pages: [{ items: [log], nextCursor: null }], pageParams: [null] }],
+  ])('invalidates the %s logs of the team that it moved from', (syncState, data) => {
+    const queryKey = doorLogKeys.ofTeam('previousTeam', syncState);
+    queryClient.setQueryData(queryKey, data);
+
+    applyBuilding();
+
+    expect(isInvalidated(queryKey)).toBe(true);
+  });
+
+  it('leaves the logs of an unrelated team', () => {
+    const queryKey = doorLogKeys.ofTeam('otherTeam', 'rejected');
+    queryClient.setQueryData(queryKey, [{ id: 'otherLog', buildingId: 'otherBuilding' }]);
+
+    applyBuilding();
+
+    expect(isInvalidated(queryKey)).toBe(false);
+  });
+
+  it('invalidates nothing when a frame repeats its version', () => {
+    const queryKey = doorLogKeys.ofBuilding('building');
+    applyBuilding();
+    queryClient.setQueryData(queryKey, [log]);
+
+    applyBuilding();
+
+    expect(isInvalidated(queryKey)).toBe(false);
+  });
 });

@@ -1,22 +1,22 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Building, BuildingProgress } from '../api/buildings';
 import type { Campaign } from '../api/campaigns';
+import type { DoorLog } from '../api/doorLogs';
 import type { Street } from '../api/streets';
 import type { Schemas } from '../api/types';
 import { buildingKeys, campaignKeys, doorLogKeys } from '../query/campaignKeys';
+import type { PagedData } from '../query/recordCache';
+import { updateQueries } from '../query/updateQueries';
 
 interface Versioned {
   id: string;
   version: number;
 }
 
-/** Returns undefined when no item changed, which makes setQueryData leave the query alone. */
-function mapIfChanged<Item>(
-  items: Item[] | undefined,
-  update: (item: Item) => Item,
-): Item[] | undefined {
-  const updatedItems = items?.map(update);
-  return updatedItems?.some((item, index) => item !== items?.[index]) ? updatedItems : undefined;
+/** Returns the logs of a query under `doorLogKeys.all`, which is either a list or paged. */
+function getCachedLogs({ state }: Query): DoorLog[] {
+  const data = state.data as DoorLog[] | PagedData<DoorLog> | undefined;
+  return Array.isArray(data) ? data : (data?.pages.flatMap(page => page.items) ?? []);
 }
 
 /**
@@ -70,23 +70,21 @@ export class LiveProgress {
   }
 
   applyBuildings(buildings: BuildingProgress[]): void {
-    if (buildings.length === 0) {
+    const changedBuildings = buildings.filter(building => this.isNewVersion(building));
+    if (changedBuildings.length === 0) {
       return;
     }
-    this.recordLatest(buildings);
-    const changedIds = new Set<unknown>();
+    this.recordLatest(changedBuildings);
+    const buildingIds = new Set(changedBuildings.map(building => building.id));
+    const teamIds = new Set<string | null>();
     this.updateLists<Building>(buildingKeys.lists, building => {
       const updatedBuilding = this.applyLatest(building);
       if (updatedBuilding !== building) {
-        changedIds.add(building.id).add(building.teamId);
+        teamIds.add(building.teamId);
       }
       return updatedBuilding;
     });
-    // The log lists of a changed building and of its team have that id in their key.
-    this.queryClient.invalidateQueries({
-      queryKey: doorLogKeys.all,
-      predicate: query => query.queryKey.some(part => changedIds.has(part)),
-    });
+    this.invalidateLogs(buildingIds, teamIds);
   }
 
   /** Versions restart when a server is restored from a backup, which also drops its sockets. */
@@ -95,20 +93,32 @@ export class LiveProgress {
     this.latestFrames.clear();
   }
 
+  private isNewVersion({ id, version }: Versioned): boolean {
+    return version > (this.latestRecords.get(id)?.version ?? -Infinity);
+  }
+
   private recordLatest(records: Versioned[]): void {
     records.forEach(record => this.latestRecords.set(record.id, this.applyLatest(record)));
   }
 
-  private updateLists<Item>(queryKey: readonly unknown[], update: (item: Item) => Item): void {
-    for (const query of this.queryClient.getQueryCache().findAll({ queryKey })) {
-      // setQueryData marks a query as fresh, but a frame does not replace a pending refetch.
-      const { isInvalidated, dataUpdatedAt } = query.state;
-      this.queryClient.setQueryData<Item[]>(query.queryKey, items => mapIfChanged(items, update), {
-        updatedAt: dataUpdatedAt,
-      });
-      if (isInvalidated) {
-        query.invalidate();
-      }
-    }
+  private updateLists<Item>(queryKey: QueryKey, update: (item: Item) => Item): void {
+    updateQueries<Item[]>(this.queryClient, queryKey, items => {
+      const updatedItems = items.map(update);
+      return updatedItems.some((item, index) => item !== items[index]) ? updatedItems : items;
+    });
+  }
+
+  /**
+   * Refetches the log lists of the changed buildings and of their teams, which have that id in
+   * their key, and every other list that holds one of their logs: a team keeps the logs that it
+   * made when a building moves to another team.
+   */
+  private invalidateLogs(buildingIds: Set<unknown>, teamIds: Set<unknown>): void {
+    this.queryClient.invalidateQueries({
+      queryKey: doorLogKeys.all,
+      predicate: query =>
+        query.queryKey.some(part => buildingIds.has(part) || teamIds.has(part)) ||
+        getCachedLogs(query).some(log => buildingIds.has(log.buildingId)),
+    });
   }
 }

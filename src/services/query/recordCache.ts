@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Page } from '../api/types';
+import { updateQueries } from './updateQueries';
 
 export interface Identified {
   id: string;
@@ -13,26 +14,19 @@ export interface RecordKeys {
 
 export type PagedData<Item> = InfiniteData<Page<Item>>;
 
-/** Rewrites each page of the paged queries under `queryKey`, and keeps their fetch time. */
+/** Rewrites each page of the paged queries under `queryKey`. */
 export function updatePages<Item>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   updateItems: (items: Item[], isLastPage: boolean) => Item[],
 ): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    queryClient.setQueryData<PagedData<Item>>(
-      query.queryKey,
-      data =>
-        data && {
-          ...data,
-          pages: data.pages.map((page, index) => ({
-            ...page,
-            items: updateItems(page.items, index === data.pages.length - 1),
-          })),
-        },
-      { updatedAt: query.state.dataUpdatedAt },
-    );
-  }
+  updateQueries<PagedData<Item>>(queryClient, queryKey, data => ({
+    ...data,
+    pages: data.pages.map((page, index) => ({
+      ...page,
+      items: updateItems(page.items, index === data.pages.length - 1),
+    })),
+  }));
 }
 
 export function replaceListItem<Item extends Identified>(
