@@ -47,8 +47,8 @@ it('keeps the cluster index', async () => {
 });
 
 it("stores the changed streets, and not the campaign's buildings", async () => {
-  const setItem = jest.spyOn(phone.device.storage, 'setItem');
-  const getWrittenKeys = () => setItem.mock.calls.map(([key]) => key).join();
+  const setMany = jest.spyOn(phone.device.storage, 'setMany');
+  const getWrittenKeys = () => setMany.mock.calls.flatMap(([values]) => Object.keys(values)).join();
 
   await receiveLog(canvass.secondBuilding, 20);
   await phone.setDeviceState({ isForeground: false });

@@ -13,11 +13,15 @@ export class FakeStorage implements KeyValueStorage {
     return this.values.get(key) ?? null;
   }
 
-  async setItem(key: string, value: string): Promise<void> {
+  setItem(key: string, value: string): Promise<void> {
+    return this.setMany({ [key]: value });
+  }
+
+  async setMany(values: Record<string, string>): Promise<void> {
     if (this.isFull) {
-      throw new Error(`storage is full, key=${key} was not written`);
+      throw new Error(`storage is full, keys=${Object.keys(values)} were not written`);
     }
-    this.values.set(key, value);
+    Object.entries(values).forEach(([key, value]) => this.values.set(key, value));
     this.onChange?.();
   }
 

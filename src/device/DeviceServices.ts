@@ -16,6 +16,8 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all of `values` or none. */
+  setMany(values: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
 }

@@ -1,4 +1,4 @@
-import { fetchAllPages, type HttpClient } from './client';
+import { fetchAllPages, type HttpClient, type ListOptions } from './client';
 import type { Schemas } from './types';
 
 export type Building = Schemas['BuildingRead'];
@@ -6,8 +6,20 @@ export type BuildingProgress = Schemas['BuildingProgress'];
 export type BuildingStatus = Schemas['BuildingStatus'];
 export type BuildingUpdate = Schemas['BuildingUpdate'];
 
-export function listCampaignBuildings(http: HttpClient, campaignId: string): Promise<Building[]> {
-  return fetchAllPages(http, `/campaigns/${campaignId}/buildings`);
+export function listCampaignBuildings(
+  http: HttpClient,
+  campaignId: string,
+  options?: ListOptions<Building>,
+): Promise<Building[]> {
+  return fetchAllPages(http, `/campaigns/${campaignId}/buildings`, {}, options);
+}
+
+export function listStreetBuildings(
+  http: HttpClient,
+  campaignId: string,
+  streetId: string,
+): Promise<Building[]> {
+  return fetchAllPages(http, `/campaigns/${campaignId}/buildings`, { streetId });
 }
 
 export function listTeamBuildings(http: HttpClient, teamId: string): Promise<Building[]> {

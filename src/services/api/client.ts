@@ -5,7 +5,15 @@ import type { Page } from './types';
 export type HttpClient = AxiosInstance;
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** Holds a usual campaign's buildings, and arrives as quickly for a larger campaign. */
+const FIRST_PAGE_SIZE = 2000;
 const MAX_PAGE_SIZE = 5000;
+
+export interface ListOptions<Item> {
+  signal?: AbortSignal;
+  /** Called when further pages follow. */
+  onFirstPage?: (items: Item[]) => void;
+}
 
 interface HttpClientOptions {
   apiUrl: string;
@@ -64,25 +72,26 @@ export async function fetchPage<Item>(
   http: HttpClient,
   path: string,
   params: Record<string, unknown> = {},
+  signal?: AbortSignal,
 ): Promise<Page<Item>> {
-  return (await http.get(path, { params })).data;
+  return (await http.get(path, { params, signal })).data;
 }
 
 export async function fetchAllPages<Item>(
   http: HttpClient,
   path: string,
   params: Record<string, unknown> = {},
+  { signal, onFirstPage }: ListOptions<Item> = {},
 ): Promise<Item[]> {
-  let items: Item[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: Page<Item> = await fetchPage(http, path, {
-      ...params,
-      cursor,
-      limit: MAX_PAGE_SIZE,
-    });
+  let page = await fetchPage<Item>(http, path, { ...params, limit: FIRST_PAGE_SIZE }, signal);
+  let { items } = page;
+  if (page.nextCursor) {
+    onFirstPage?.(items);
+  }
+  while (page.nextCursor) {
+    const pageParams = { ...params, cursor: page.nextCursor, limit: MAX_PAGE_SIZE };
+    page = await fetchPage<Item>(http, path, pageParams, signal);
     items = items.concat(page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
+  }
   return items;
 }

@@ -1,4 +1,5 @@
 import type { Notifications } from '../../device/DeviceServices';
+import { TaskQueue } from '../../utils/TaskQueue';
 import type { NotificationMessage, SubjectKind } from '../api/notifications';
 import type { NotificationTarget } from './target';
 
@@ -21,7 +22,7 @@ function getFireTime(reminder: Reminder): number {
 
 /** Shows and schedules the system notifications of one account, one operation at a time. */
 export class LocalNotifier {
-  private lastOperation = Promise.resolve();
+  private readonly operations = new TaskQueue();
   private isClosed = false;
 
   constructor(private readonly notifications: Notifications) {}
@@ -67,12 +68,11 @@ export class LocalNotifier {
     return cancellation;
   }
 
-  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
+  private async enqueueOperation(operation: () => Promise<void>): Promise<void> {
     if (!this.isClosed) {
-      this.lastOperation = this.lastOperation
-        .then(operation)
+      await this.operations
+        .runTask(operation)
         .catch(error => console.warn('updating local notifications failed', error));
     }
-    return this.lastOperation;
   }
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import type { KeyValueStorage, Unsubscribe } from '../../device/DeviceServices';
 import { BackoffTimer } from '../../utils/backoff';
+import { TaskQueue } from '../../utils/TaskQueue';
 import { insertEntry, type LocalRejection, type OutboxEntry, type OutboxState } from './entries';
 import { parseOutbox, serializeOutbox } from './outboxFormat';
 
@@ -17,7 +18,7 @@ export type EntrySender = (entries: OutboxEntry[]) => Promise<SendResult>;
 export class Outbox {
   readonly store = createStore<OutboxState>(() => ({ entries: [], rejections: [] }));
   private readonly retryTimer = new BackoffTimer();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeTasks = new TaskQueue();
   private activeFlush: Promise<void> | null = null;
   private isStarted = false;
 
@@ -93,12 +94,10 @@ export class Outbox {
 
   /** Writes run one at a time, and the store changes only after its write succeeded. */
   private commitState(update: (state: OutboxState) => OutboxState): Promise<void> {
-    const write = this.lastWrite.then(async () => {
+    return this.writeTasks.runTask(async () => {
       const nextState = update(this.store.getState());
       await this.storage.setItem(this.storageKey, serializeOutbox(nextState));
       this.store.setState(nextState);
     });
-    this.lastWrite = write.catch(() => {});
-    return write;
   }
 }

@@ -1,57 +1,15 @@
-import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { KeyValueStorage, Unsubscribe } from '../../device/DeviceServices';
+import { TaskQueue } from '../../utils/TaskQueue';
 import { hasErrorCode } from '../api/errors';
+import { isChunkKey, listChunkKeys, parseStoredQuery, serializeQuery } from './storedQuery';
 
-/** Increase when a cached response changes shape. Entries of other versions are refetched. */
-const FORMAT_VERSION = 1;
 const WRITE_DELAY_MS = 2000;
-const MAX_ENTRY_COUNT = 400;
-/** Android cannot read a stored value above about 2 MB. */
-const MAX_ENTRY_LENGTH = 1_000_000;
-/** A longer list cannot fit an entry, and serializing it would block the JavaScript thread. */
-const MAX_LIST_LENGTH = 5000;
-const MAX_STORED_PAGE_COUNT = 3;
+export const MAX_ENTRY_COUNT = 400;
 
-interface StoredQuery {
-  version: number;
-  queryKey: QueryKey;
-  data: unknown;
+interface StoredList<Item> {
+  items: Item[];
   updatedAt: number;
-}
-
-function parseStoredQuery(text: string | null): StoredQuery | null {
-  try {
-    const entry: StoredQuery = JSON.parse(text ?? '');
-    return entry.version === FORMAT_VERSION && Array.isArray(entry.queryKey) ? entry : null;
-  } catch {
-    return null;
-  }
-}
-
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
-
-function keepFirstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
-  return {
-    pages: pages.slice(0, MAX_STORED_PAGE_COUNT),
-    pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT),
-  };
-}
-
-/** Returns null for a deleted record, and for data that is too large to store. */
-function serializeQuery({ queryKey, state: { data, dataUpdatedAt, error } }: Query): string | null {
-  if (hasErrorCode(error, 'not_found') || (Array.isArray(data) && data.length > MAX_LIST_LENGTH)) {
-    return null;
-  }
-  const entry: StoredQuery = {
-    version: FORMAT_VERSION,
-    queryKey,
-    data: isPagedData(data) ? keepFirstPages(data) : data,
-    updatedAt: dataUpdatedAt,
-  };
-  const text = JSON.stringify(entry);
-  return text.length <= MAX_ENTRY_LENGTH ? text : null;
 }
 
 /**
@@ -60,6 +18,8 @@ function serializeQuery({ queryKey, state: { data, dataUpdatedAt, error } }: Que
  */
 export class QueryPersister {
   private readonly changedQueries = new Set<Query>();
+  /** Android runs concurrent storage calls in any order. */
+  private readonly storageTasks = new TaskQueue();
   private writeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -68,11 +28,15 @@ export class QueryPersister {
     private readonly keyPrefix: string,
   ) {}
 
-  /** Loads the newest entries, and deletes the rest and any that are damaged. */
+  /**
+   * Loads the newest entries, and deletes the rest and any that are damaged. Chunks are left for
+   * readChunkedList, so that a large campaign does not slow the launch.
+   */
   async restoreQueries(): Promise<void> {
     try {
-      const storedTexts = await this.storage.getMany(await this.listKeys());
-      const obsoleteKeys = new Set(Object.keys(storedTexts));
+      const keys = await this.listKeys();
+      const storedTexts = await this.storage.getMany(keys.filter(key => !isChunkKey(key)));
+      const obsoleteKeys = new Set(keys);
       const newestEntries = Object.entries(storedTexts)
         .flatMap(([key, text]) => {
           const entry = parseStoredQuery(text);
@@ -80,14 +44,36 @@ export class QueryPersister {
         })
         .sort((a, b) => b.updatedAt - a.updatedAt)
         .slice(0, MAX_ENTRY_COUNT);
-      for (const { key, queryKey, data, updatedAt } of newestEntries) {
-        this.queryClient.setQueryData(queryKey, data, { updatedAt });
-        obsoleteKeys.delete(key);
+      for (const { key, queryKey, data, updatedAt, chunkCount } of newestEntries) {
+        if (chunkCount === undefined) {
+          this.queryClient.setQueryData(queryKey, data, { updatedAt });
+        }
+        [key, ...listChunkKeys(key, chunkCount)].forEach(usedKey => obsoleteKeys.delete(usedKey));
       }
       await this.storage.removeMany([...obsoleteKeys]);
     } catch (error) {
       console.warn('restoring the query cache failed', error);
     }
+  }
+
+  /** Reads the list of a query with `persist: 'chunks'`. Null when it is missing or damaged. */
+  readChunkedList<Item>(queryKey: QueryKey): Promise<StoredList<Item> | null> {
+    const key = this.keyPrefix + hashKey(queryKey);
+    return this.storageTasks.runTask(async () => {
+      try {
+        const entry = parseStoredQuery(await this.storage.getItem(key));
+        if (entry?.chunkCount === undefined) {
+          return null;
+        }
+        const chunkKeys = listChunkKeys(key, entry.chunkCount);
+        const texts = await this.storage.getMany(chunkKeys);
+        const items = chunkKeys.flatMap((chunkKey): Item[] => JSON.parse(texts[chunkKey] ?? ''));
+        return { items, updatedAt: entry.updatedAt };
+      } catch (error) {
+        console.warn(`reading the chunks of key=${key} failed`, error);
+        return null;
+      }
+    });
   }
 
   start(): Unsubscribe {
@@ -99,7 +85,7 @@ export class QueryPersister {
       const isFetchResult = action.type === 'success' && !action.manual;
       if (isFetchResult || (action.type === 'error' && hasErrorCode(action.error, 'not_found'))) {
         this.writeQuery(query);
-      } else if (action.type === 'success' && query.meta?.persist !== 'onFetch') {
+      } else if (action.type === 'success' && query.meta?.persist !== 'chunks') {
         this.changedQueries.add(query);
         this.writeTimer ??= setTimeout(() => this.flushChanges(), WRITE_DELAY_MS);
       }
@@ -114,9 +100,10 @@ export class QueryPersister {
     await Promise.all(this.takeChangedQueries().map(query => this.writeQuery(query)));
   }
 
-  async deleteStoredQueries(): Promise<void> {
+  /** Also deletes what the writes in progress store. */
+  deleteStoredQueries(): Promise<void> {
     this.takeChangedQueries();
-    await this.storage.removeMany(await this.listKeys());
+    return this.storageTasks.runTask(async () => this.storage.removeMany(await this.listKeys()));
   }
 
   private takeChangedQueries(): Query[] {
@@ -131,13 +118,16 @@ export class QueryPersister {
     return (await this.storage.getAllKeys()).filter(key => key.startsWith(this.keyPrefix));
   }
 
-  private async writeQuery(query: Query): Promise<void> {
+  /** The next launch deletes the chunks that this leaves unused. */
+  private writeQuery(query: Query): Promise<void> {
     const key = this.keyPrefix + query.queryHash;
-    const text = serializeQuery(query);
-    try {
-      await (text === null ? this.storage.removeMany([key]) : this.storage.setItem(key, text));
-    } catch (error) {
-      console.warn(`storing query ${query.queryHash} failed`, error);
-    }
+    return this.storageTasks.runTask(async () => {
+      try {
+        const values = serializeQuery(key, query);
+        await (values ? this.storage.setMany(values) : this.storage.removeMany([key]));
+      } catch (error) {
+        console.warn(`storing key=${key} failed`, error);
+      }
+    });
   }
 }

@@ -20,7 +20,11 @@ export const teamKeys = {
 export const buildingKeys = {
   /** Every query under this prefix holds a Building[] that live frames update. */
   lists: ['buildings', 'list'] as const,
-  ofCampaign: (campaignId: string) => [...buildingKeys.lists, 'campaign', campaignId] as const,
+  ofCampaigns: () => [...buildingKeys.lists, 'campaign'] as const,
+  ofCampaign: (campaignId: string) => [...buildingKeys.ofCampaigns(), campaignId] as const,
+  firstPage: (campaignId: string) => [...buildingKeys.ofCampaign(campaignId), 'firstPage'] as const,
+  ofStreet: (campaignId: string, streetId: string) =>
+    [...buildingKeys.ofCampaign(campaignId), 'street', streetId] as const,
   ofTeams: () => [...buildingKeys.lists, 'team'] as const,
   ofTeam: (teamId: string | undefined) => [...buildingKeys.ofTeams(), teamId] as const,
 };

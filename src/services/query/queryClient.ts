@@ -1,10 +1,14 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { buildingKeys } from './campaignKeys';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
-      /** By default every change is stored. `onFetch` skips live updates, for large lists. */
-      persist?: 'never' | 'onFetch';
+      /**
+       * By default every change is stored, and restored at launch. `chunks` is for a list of any
+       * length: only fetched data is stored, and the query function restores it.
+       */
+      persist?: 'never' | 'chunks';
     };
     mutationMeta: {
       /** The caller shows the error itself, so no toast is shown. */
@@ -18,7 +22,7 @@ declare module '@tanstack/react-query' {
  * networkMode `always`, an offline mutation fails visibly instead of firing later.
  */
 export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -36,4 +40,7 @@ export function createQueryClient(onMutationError: (error: Error) => void): Quer
       },
     }),
   });
+  // A default, because these queries can get data before a hook gives them options.
+  queryClient.setQueryDefaults(buildingKeys.ofCampaigns(), { meta: { persist: 'chunks' } });
+  return queryClient;
 }
