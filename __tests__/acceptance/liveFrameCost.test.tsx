@@ -39,7 +39,7 @@ it('re-renders only the row of the changed street', async () => {
 });
 
 it('keeps the cluster index', async () => {
-  const loadIndex = jest.spyOn(Supercluster.prototype, 'load');
+  const loadIndex = jest.spyOn(Supercluster.prototype, 'load').mockClear();
 
   await receiveLog(canvass.secondBuilding, 20);
 
@@ -55,4 +55,14 @@ it("stores the changed streets, and not the campaign's buildings", async () => {
 
   expect(getWrittenKeys()).toContain('"streets"');
   expect(getWrittenKeys()).not.toContain('"buildings","list","campaign"');
+});
+
+it('reuses the cluster index when the campaign is opened again', async () => {
+  const loadIndex = jest.spyOn(Supercluster.prototype, 'load').mockClear();
+  await phone.pressButton('Back');
+
+  await phone.pressButton(/^Warm Homes/);
+
+  await phone.findByLabelText('3 buildings, 1 done, 0 started');
+  expect(loadIndex).not.toHaveBeenCalled();
 });

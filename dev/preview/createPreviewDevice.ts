@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../../src/device/DeviceServices';
 import {
   createFakeDeviceServices,
@@ -9,7 +10,7 @@ import { BrowserFiles, chooseBrowserFile } from './browserFiles';
 import { BrowserPdfView } from './BrowserPdfView';
 import { LeafletMapView } from './LeafletMapView';
 
-export type PreviewDevice = DeviceServices & Omit<FakeDeviceServices, 'files'>;
+export type PreviewDevice = DeviceServices & Omit<FakeDeviceServices, 'files' | 'storage'>;
 
 declare global {
   interface Window {
@@ -40,7 +41,8 @@ export function createPreviewDevice(phoneName: string): PreviewDevice {
 
   return {
     ...device,
-    storage: createLocalStorage(`${phoneName}/storage`),
+    // In a browser the library uses IndexedDB. A large campaign would not fit in localStorage.
+    storage: createAsyncStorage(`${phoneName}/storage`),
     keychain: new FakeKeychain(createLocalStorage(`${phoneName}/keychain`)),
     files: new BrowserFiles(store, `${phoneName}/files`),
     MapView: LeafletMapView,

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { SESSION_USER_KEY } from '../../src/services/runtime/storageKeys';
+import { storeSession } from './storeSession';
 
 export const VIEWPORT = { width: 390, height: 800 };
 export const NARROW_VIEWPORT = { width: 320, height: 640 };
@@ -68,10 +69,7 @@ export class Phone {
     if (email) {
       const response = await this.page.request.post('/control/accounts', { data: { email } });
       const { token, user } = await response.json();
-      await this.page.addInitScript(items => Object.assign(localStorage, items), {
-        [`${phoneName}/keychain`]: JSON.stringify([['token', token]]),
-        [`${phoneName}/storage`]: JSON.stringify([[SESSION_USER_KEY, JSON.stringify(user)]]),
-      });
+      await this.page.addInitScript(storeSession, { token, user, userKey: SESSION_USER_KEY });
     }
     await this.page.goto(`/phone.html?phone=${phoneName}`);
   }

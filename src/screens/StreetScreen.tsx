@@ -7,7 +7,7 @@ import { List } from '../components/ui/List';
 import { GoneState, QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
-import { useCampaignBuildings } from '../hooks/buildings/useBuildings';
+import { useBuildingsOfStreet } from '../hooks/buildings/useBuildings';
 import { useStreets } from '../hooks/campaigns/useStreets';
 import { usePendingDoors } from '../hooks/doorLogs/useOutboxState';
 import type { ScreenProps } from '../navigation/stack';
@@ -17,7 +17,7 @@ import { sortNaturally } from '../utils/text';
 export function StreetScreen({ route }: ScreenProps<'Street'>): ReactElement {
   const { campaignId, streetId } = route.params;
   const street = useStreets(campaignId).data?.find(({ id }) => id === streetId);
-  const query = useCampaignBuildings(campaignId);
+  const query = useBuildingsOfStreet(campaignId, streetId);
   const pendingDoors = usePendingDoors();
   const buildings = sortNaturally(
     query.data?.filter(building => building.streetId === streetId) ?? [],

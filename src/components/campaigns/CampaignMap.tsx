@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useCampaignBuildings } from '../../hooks/buildings/useBuildings';
+import { useCampaignBuildings, useFirstBuildingPage } from '../../hooks/buildings/useBuildings';
 import type { Campaign } from '../../services/api/campaigns';
 import { getBounds, getPolygonCorners } from '../../utils/geo';
 import { BuildingsMap } from '../map/BuildingsMap';
@@ -20,7 +20,8 @@ export const CampaignMap = memo(
     const navigation = useNavigation();
     const { colors } = useTheme();
     const query = useCampaignBuildings(campaignId);
-    const buildings = query.data ?? [];
+    const firstPage = useFirstBuildingPage(campaignId);
+    const buildings = query.data ?? firstPage ?? [];
     const corners = getPolygonCorners(areaPolygon);
     const framedPoints = areaPolygon ? corners : buildings;
     if (framedPoints.length === 0) {

@@ -2,14 +2,10 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { MapMarker } from '../../device/componentProps';
+import { useClusterIndex } from '../../hooks/buildings/useClusterIndex';
 import type { Building } from '../../services/api/buildings';
-import {
-  CLUSTER_SIZE,
-  ClusterIndex,
-  type PointGroup,
-  SINGLE_POINT_SIZE,
-} from '../../utils/clustering';
-import { type Bounds, getBounds, type Point } from '../../utils/geo';
+import { CLUSTER_SIZE, type PointGroup, SINGLE_POINT_SIZE } from '../../utils/clustering';
+import { type Bounds, getBounds } from '../../utils/geo';
 import { StatusMark } from '../ui/StatusMark';
 import { ClusterMark } from './ClusterMark';
 import { MapFrame, type MapFrameProps } from './MapFrame';
@@ -21,15 +17,6 @@ type MappedBuilding = Pick<Building, 'lat' | 'lng' | 'address' | 'status'>;
 interface Props<Item> extends Omit<MapFrameProps, 'label' | 'onLayout' | 'onVisibleBoundsChange'> {
   buildings: Item[];
   onBuildingPress?: (building: Item) => void;
-}
-
-/** Rebuilds the index only when a position changes, not when a live frame changes a status. */
-function useClusterIndex(points: Point[]): ClusterIndex {
-  const [index, setIndex] = useState(() => new ClusterIndex(points));
-  if (!index.hasPositions(points)) {
-    setIndex(new ClusterIndex(points));
-  }
-  return index;
 }
 
 /** Buildings as status marks, clustered when zoomed out. A tap on a cluster zooms into it. */
