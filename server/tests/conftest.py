@@ -1,5 +1,8 @@
 """One database, mail sink and app per test run. Every test starts with empty tables."""
 
+from contextlib import nullcontext
+from unittest.mock import patch
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 
@@ -46,8 +49,10 @@ def settings(environment):
 @pytest.fixture(scope="session")
 async def app(settings):
     app = create_app(settings)
-    async with app.router.lifespan_context(app):
-        yield app
+    # Tests call the scheduled jobs themselves, so that none runs in the middle of another test.
+    with patch("stoopside.app.run_scheduler", return_value=nullcontext()):
+        async with app.router.lifespan_context(app):
+            yield app
 
 
 @pytest.fixture

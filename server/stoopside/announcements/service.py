@@ -29,6 +29,5 @@ async def send_announcement(
         title=f"Announcement for {audience.name}",
         body=text,
         subject=Subject(subject_kind, audience.id),
-        send_email=True,
     )
-    notifier.notify_users(recipient_ids, notice)
+    await notifier.notify_and_mail_users(session, recipient_ids, notice)

@@ -5,8 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.errors import ConflictError, InvalidFieldsError
 from stoopside.events.models import Event, Rsvp, RsvpStatus
-from stoopside.events.notices import build_cancellation_notice, build_change_notice
-from stoopside.events.queries import select_attendee_ids
+from stoopside.events.notices import notify_attendees_of_cancellation, notify_attendees_of_change
 from stoopside.events.schemas import EventCreate, EventUpdate
 from stoopside.notifications.notifier import Notifier
 from stoopside.orm import get_current_time, get_record
@@ -37,16 +36,13 @@ async def update_event(
     }
     body.apply_to(event)
     _validate_event(event)
-    if notice := build_change_notice(notifier, event, changed_fields):
-        notifier.notify_users(select_attendee_ids(event_id), notice)
+    await notify_attendees_of_change(session, notifier, event, changed_fields)
 
 
 async def delete_event(session: AsyncSession, notifier: Notifier, event_id: UUID) -> None:
     event = await get_record(session, Event, event_id, lock=True)
     if not event.cancelled and not event.has_ended:
-        # The ids are read now, because the RSVPs are gone by the time the notice is delivered.
-        attendee_ids = list(await session.scalars(select_attendee_ids(event_id)))
-        notifier.notify_users(attendee_ids, build_cancellation_notice(notifier, event))
+        await notify_attendees_of_cancellation(session, notifier, event)
     await session.delete(event)
 
 

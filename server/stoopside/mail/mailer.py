@@ -30,7 +30,14 @@ class Mailer:
     async def send_mail(
         self, recipient: str, subject: str, template_name: str, **context: object
     ) -> None:
-        """Send the text and HTML renderings of a template. A failure is logged, not raised."""
+        """Send a mail that must not be stored, retrying in memory. A failure is only logged."""
+        message = self.build_message(recipient, subject, template_name, **context)
+        await self._deliver_with_retries(message, recipient)
+
+    def build_message(
+        self, recipient: str, subject: str, template_name: str, **context: object
+    ) -> EmailMessage:
+        """Render the text and HTML versions of a template."""
         context |= {"subject": subject, "movement_name": self._settings.movement_name}
         message = EmailMessage()
         message["From"] = self._settings.mail_from
@@ -43,7 +50,7 @@ class Mailer:
         message.add_alternative(
             templates.get_template(f"{template_name}.html").render(context), subtype="html"
         )
-        await self._deliver_message(message, recipient)
+        return message
 
     @retry(
         retry=retry_if_result(lambda is_finished: not is_finished),
@@ -53,7 +60,10 @@ class Mailer:
             "mail abandoned after attempt_count=%d", state.attempt_number
         ),
     )
-    async def _deliver_message(self, message: EmailMessage, recipient: str) -> bool:
+    async def _deliver_with_retries(self, message: EmailMessage, recipient: str) -> bool:
+        return await self.attempt_delivery(message, recipient)
+
+    async def attempt_delivery(self, message: EmailMessage, recipient: str) -> bool:
         """Return whether the message was delivered, or its recipient permanently refused."""
         settings = self._settings
         password = settings.smtp_password

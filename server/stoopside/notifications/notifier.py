@@ -1,4 +1,3 @@
-import asyncio
 from dataclasses import dataclass
 from datetime import datetime
 from enum import Enum, auto
@@ -8,15 +7,15 @@ from zoneinfo import ZoneInfo
 
 from fastapi import BackgroundTasks, Depends, Request
 from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.background import run_job
 from stoopside.database import SessionFactory
 from stoopside.mail.mailer import Mailer
+from stoopside.mail.queue import enqueue_mail, send_queued_mail
 from stoopside.notifications.gateway import PushGateway
 from stoopside.notifications.models import Subject
 from stoopside.users.models import User
-
-MAX_CONCURRENT_MAILS = 5
 
 
 class Category(Enum):
@@ -38,8 +37,6 @@ class Notice:
     title: str
     body: str
     subject: Subject
-    # Only email reaches a phone whose app is closed.
-    send_email: bool = False
 
 
 @dataclass(frozen=True)
@@ -52,9 +49,18 @@ class Notifier:
     mailer: Mailer
     time_zone: ZoneInfo
 
-    def notify_users(self, user_ids: Select[UUID] | list[UUID], notice: Notice) -> None:
-        """Schedule `notice` for those of `user_ids` whose toggles allow its category."""
-        self.background_tasks.add_task(run_job, self._deliver_notice, user_ids, notice)
+    def notify_users(self, select_user_ids: Select[UUID], notice: Notice) -> None:
+        """Push `notice` to the selected users whose toggles allow its category."""
+        self.background_tasks.add_task(run_job, self._push_notice, select_user_ids, notice)
+
+    async def notify_and_mail_users(
+        self, session: AsyncSession, select_user_ids: Select[UUID], notice: Notice
+    ) -> None:
+        """Also queue `notice` as mail, because only mail reaches a phone whose app is closed."""
+        self.notify_users(select_user_ids, notice)
+        select_recipient_ids = _select_recipient_ids(select_user_ids, notice.category)
+        await enqueue_mail(session, select_recipient_ids, notice.title, notice.body)
+        self.background_tasks.add_task(run_job, send_queued_mail, self.session_factory, self.mailer)
 
     def register_token(self, session_id: UUID, token: str) -> None:
         """Runs after the response, so that a request never holds two pooled connections."""
@@ -65,31 +71,17 @@ class Notifier:
         time = instant.astimezone(self.time_zone)
         return f"{time:%A, %B} {time.day} at {time.hour % 12 or 12}:{time:%M %p}"
 
-    async def _deliver_notice(self, user_ids: Select[UUID] | list[UUID], notice: Notice) -> None:
-        statement = select(User.id, User.email).where(
-            User.id.in_(user_ids),
-            User.push_enabled,
-            CATEGORY_TOGGLES[notice.category],
-            ~User.suspended,
-        )
+    async def _push_notice(self, select_user_ids: Select[UUID], notice: Notice) -> None:
         async with self.session_factory() as session:
-            recipients = (await session.execute(statement)).all()
-        if not recipients:
-            return
-        recipient_ids = [recipient.id for recipient in recipients]
-        # A job of its own, so that the mail is sent even if the gateway fails.
-        await run_job(self.gateway.send, recipient_ids, notice.title, notice.body, notice.subject)
-        if notice.send_email:
-            await self._mail_notice([recipient.email for recipient in recipients], notice)
+            result = await session.scalars(_select_recipient_ids(select_user_ids, notice.category))
+        if recipient_ids := result.all():
+            await self.gateway.send(recipient_ids, notice.title, notice.body, notice.subject)
 
-    async def _mail_notice(self, emails: list[str], notice: Notice) -> None:
-        semaphore = asyncio.Semaphore(MAX_CONCURRENT_MAILS)
 
-        async def send_mail(email: str) -> None:
-            async with semaphore:
-                await self.mailer.send_mail(email, notice.title, "notice", body=notice.body)
-
-        await asyncio.gather(*map(send_mail, emails))
+def _select_recipient_ids(select_user_ids: Select[UUID], category: Category) -> Select[UUID]:
+    return select(User.id).where(
+        User.id.in_(select_user_ids), User.push_enabled, CATEGORY_TOGGLES[category], ~User.suspended
+    )
 
 
 async def get_notifier(request: Request, background_tasks: BackgroundTasks) -> Notifier:

@@ -5,11 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.campaigns.locks import lock_campaign
 from stoopside.errors import ConflictError, InvalidFieldsError
-from stoopside.notifications.models import Subject, SubjectKind
-from stoopside.notifications.notifier import Category, Notice, Notifier
+from stoopside.notifications.notifier import Notifier
 from stoopside.orm import count_rows, get_record
 from stoopside.teams.models import MAX_TEAMS_PER_CAMPAIGN, Team, TeamMember
-from stoopside.teams.queries import select_member_ids
+from stoopside.teams.notices import notify_members_of_meeting
 from stoopside.teams.schemas import TeamCreate, TeamUpdate
 
 get_meeting = attrgetter("meet_at", "meet_place", "meet_lat", "meet_lng")
@@ -39,14 +38,7 @@ async def update_team(
     if team.capacity < member_count:
         raise InvalidFieldsError({"capacity": f"This team already has {member_count} members."})
     if get_meeting(team) != previous_meeting:
-        notice = Notice(
-            category=Category.TEAM,
-            title=f"{team.name}: the meeting changed",
-            body=f"Meet at {team.meet_place} on {notifier.format_time(team.meet_at)}.",
-            subject=Subject(SubjectKind.TEAM, team.id),
-            send_email=True,
-        )
-        notifier.notify_users(select_member_ids(team.id), notice)
+        await notify_members_of_meeting(session, notifier, team)
 
 
 async def delete_team(session: AsyncSession, team: Team) -> None:

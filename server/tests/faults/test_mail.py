@@ -16,7 +16,7 @@ def build_recipient_refusal(code):
 @pytest.fixture
 def request_code(client, monkeypatch):
     send_message = aiosmtplib.send
-    monkeypatch.setattr(Mailer._deliver_message.retry, "wait", wait_none())
+    monkeypatch.setattr(Mailer._deliver_with_retries.retry, "wait", wait_none())
 
     async def request_code(*errors):
         """Request a code from a mail server that fails with each of `errors`, then accepts."""

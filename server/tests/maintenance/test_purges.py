@@ -16,7 +16,7 @@ from tests.support.notifications import send_notification
 @pytest.fixture
 def purge_and_count(session_factory, settings):
     """Run the scheduled job after `delay`, and count the remaining rows of `model`."""
-    [job] = create_scheduler(session_factory, settings).get_jobs()
+    job = create_scheduler(session_factory, settings).get_job("purge")
 
     async def purge_and_count(model, delay):
         with time_machine.travel(datetime.now(UTC) + delay):
