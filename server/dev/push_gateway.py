@@ -1,7 +1,7 @@
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from stoopside.notifications.gateway import PushGateway
 from stoopside.notifications.models import Subject
 
 
@@ -14,14 +14,14 @@ class RecordedPush:
 
 
 @dataclass
-class FakePushGateway:
-    """A PushGateway that records what it is given."""
+class FakePushGateway(PushGateway):
+    """Records what it is given."""
 
     tokens: dict[UUID, str] = field(default_factory=dict)
     messages: list[RecordedPush] = field(default_factory=list)
 
-    async def register(self, session_id: UUID, token: str) -> None:
+    async def register(self, token: str, session_id: UUID) -> None:
         self.tokens[session_id] = token
 
-    async def send(self, user_ids: Sequence[UUID], title: str, body: str, subject: Subject) -> None:
-        self.messages += [RecordedPush(user_id, title, body, subject) for user_id in user_ids]
+    async def send(self, user_id: UUID, title: str, body: str, subject: Subject) -> None:
+        self.messages.append(RecordedPush(user_id, title, body, subject))

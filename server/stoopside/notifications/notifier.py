@@ -62,9 +62,9 @@ class Notifier:
         await enqueue_mail(session, select_recipient_ids, notice.title, notice.body)
         self.background_tasks.add_task(run_job, send_queued_mail, self.session_factory, self.mailer)
 
-    def register_token(self, session_id: UUID, token: str) -> None:
+    def register_token(self, token: str, session_id: UUID) -> None:
         """Runs after the response, so that a request never holds two pooled connections."""
-        self.background_tasks.add_task(run_job, self.gateway.register, session_id, token)
+        self.background_tasks.add_task(run_job, self.gateway.register, token, session_id)
 
     def format_time(self, instant: datetime) -> str:
         """Format as "Saturday, January 16 at 10:00 AM" in the movement's time zone."""
@@ -75,7 +75,9 @@ class Notifier:
         async with self.session_factory() as session:
             result = await session.scalars(_select_recipient_ids(select_user_ids, notice.category))
         if recipient_ids := result.all():
-            await self.gateway.send(recipient_ids, notice.title, notice.body, notice.subject)
+            await self.gateway.send_to_many(
+                recipient_ids, notice.title, notice.body, notice.subject
+            )
 
 
 def _select_recipient_ids(select_user_ids: Select[UUID], category: Category) -> Select[UUID]:

@@ -40,4 +40,4 @@ async def mark_notification_read(
 async def register_push_token(
     body: PushTokenUpdate, user: CurrentUser, notifier: AppNotifier
 ) -> None:
-    notifier.register_token(user.session_id, body.token)
+    notifier.register_token(body.token, user.session_id)

@@ -69,7 +69,9 @@ async def test_log_sent_while_the_listener_reconnects_is_broadcast(
 
 async def test_notice_is_retried_after_a_lost_connection(app, monkeypatch, organizer, volunteer):
     gateway = app.state.push_gateway
-    monkeypatch.setattr(gateway, "send", fail_once(gateway.send, DatabaseConnectionError()))
+    monkeypatch.setattr(
+        gateway, "send_to_many", fail_once(gateway.send_to_many, DatabaseConnectionError())
+    )
 
     await create_post(organizer)
 
@@ -80,7 +82,7 @@ async def test_notice_is_mailed_when_the_push_gateway_fails(
     app, monkeypatch, mail_sink, organizer, member, team
 ):
     gateway = app.state.push_gateway
-    monkeypatch.setattr(gateway, "send", fail_once(gateway.send, RuntimeError()))
+    monkeypatch.setattr(gateway, "send_to_many", fail_once(gateway.send_to_many, RuntimeError()))
 
     await organizer.create_record(f"/teams/{team['id']}/announcements", {"text": "Bring water."})
 
