@@ -64,8 +64,12 @@ export class Overlays {
     };
   }
 
-  askConfirmation(options: ConfirmOptions): Promise<boolean> {
+  cancelConfirmation(): void {
     this.store.getState().confirmation?.resolve(false);
+  }
+
+  askConfirmation(options: ConfirmOptions): Promise<boolean> {
+    this.cancelConfirmation();
     return new Promise(resolvePromise => {
       const resolve = (isConfirmed: boolean): void => {
         this.store.setState({ confirmation: null });

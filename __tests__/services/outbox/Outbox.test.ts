@@ -2,25 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { AppRuntime } from '../../../src/services/runtime/AppRuntime';
 import { getOutboxKey } from '../../../src/services/runtime/storageKeys';
 import { createBuilding, createCanvass, getCampaignTotal } from '../../support/campaigns';
+import { buildEntry } from '../../support/outbox';
 import { createDevice } from '../../support/phone';
 import { apiUrl } from '../../support/server';
 
 let canvass;
 let device;
 let runtime;
-
-function buildEntry(building, knocked) {
-  const log = {
-    id: randomUUID(),
-    buildingId: building.id,
-    knocked,
-    answered: 0,
-    notHome: 0,
-    refused: 0,
-    loggedAt: new Date().toISOString(),
-  };
-  return { kind: 'doorLog', log, campaignId: building.campaignId, address: building.address };
-}
 
 /** Starts the app's services on an outbox that was stored in the given format version. */
 async function restoreOutbox(entries, version = 1) {
@@ -123,4 +111,35 @@ it('sends the logs around one that the server cannot parse', async () => {
   await outbox.flushEntries();
 
   expect(await getCampaignTotal(canvass.member, canvass.campaign)).toBe(3);
+});
+
+describe('a log that was undone before it was sent', () => {
+  async function sendUndoneEntry(entry) {
+    const { id: logId, buildingId } = entry.log;
+    const outbox = await restoreOutbox([entry, { kind: 'undo', logId, buildingId }]);
+    await outbox.flushEntries();
+    return outbox;
+  }
+
+  it('is not reported as an over-count', async () => {
+    await sendUndoneEntry(buildEntry(canvass.building, 50));
+
+    expect(runtime.overlays.store.getState().toast).toBeNull();
+  });
+
+  it('is not kept as a rejection when its building was deleted', async () => {
+    const outbox = await sendUndoneEntry(buildEntry({ id: randomUUID() }, 1));
+
+    expect(outbox.store.getState().rejections).toEqual([]);
+  });
+});
+
+it('removes an undone log from the stored history before its undo leaves the outbox', async () => {
+  const entry = buildEntry(canvass.building, 2);
+  const { id: logId, buildingId } = entry.log;
+  const outbox = await restoreOutbox([entry, { kind: 'undo', logId, buildingId }]);
+
+  await outbox.flushEntries();
+
+  expect([...device.storage.values.values()].join()).not.toContain(logId);
 });

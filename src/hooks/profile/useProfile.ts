@@ -40,7 +40,7 @@ export function useUpdateProfile(): UseMutationResult<User, Error, ProfileUpdate
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
       queryClient.setQueryData(PROFILE_KEY, user);
       // The response can arrive after a sign-out.
-      if (runtime.sessionStore.getState().account === account) {
+      if (account.isSignedIn()) {
         await Promise.allSettled([runtime.storeProfile(user), persister.flushChanges()]);
       }
     },

@@ -4,6 +4,7 @@ import type { Schemas } from './types';
 export type DoorLog = Schemas['DoorLogRead'];
 export type NewDoorLog = Required<Schemas['DoorLogCreate']>;
 export type DoorCounts = Required<Schemas['DoorLogUpdate']>;
+export type DoorLogResult = Schemas['DoorLogResult'];
 export type DoorLogBatchResult = Schemas['DoorLogBatchResult'];
 export type RejectionReason = Schemas['RejectionReason'];
 

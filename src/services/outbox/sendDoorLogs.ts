@@ -1,8 +1,14 @@
 import { t } from '../../i18n';
-import { type DoorLog, type RejectionReason, removeDoorLog, submitDoorLogs } from '../api/doorLogs';
+import {
+  type DoorLog,
+  type DoorLogResult,
+  type RejectionReason,
+  removeDoorLog,
+  submitDoorLogs,
+} from '../api/doorLogs';
 import { buildingKeys, campaignKeys, doorLogKeys } from '../query/campaignKeys';
 import type { Account } from '../runtime/Account';
-import type { DoorLogEntry, LocalRejection, UndoEntry } from './entries';
+import { type DoorLogEntry, getUndoneLogIds, type LocalRejection, type UndoEntry } from './entries';
 import { buildOwnLog, type HistoryLog } from './history';
 
 const STORED_REASONS: RejectionReason[] = ['exceeds_door_count', 'campaign_closed'];
@@ -15,16 +21,41 @@ function refetchTotalsUnlessLive({ live, queryClient }: Account): void {
   }
 }
 
-/** Sends one batch, and returns the rejected logs that the server did not store. */
+function storeInHistory(
+  { queryClient, userId }: Account,
+  entry: DoorLogEntry,
+  result: DoorLogResult,
+): void {
+  queryClient.setQueryData<HistoryLog[]>(doorLogKeys.ofBuilding(entry.log.buildingId), logs => [
+    { ...buildOwnLog(entry, userId), ...result },
+    ...(logs ?? []).filter(log => log.id !== result.id),
+  ]);
+}
+
+function reportRejection(account: Account, { address, reason }: LocalRejection): void {
+  // The response can arrive after a sign-out.
+  if (account.isSignedIn()) {
+    account.runtime.overlays.showToast(
+      t('doorLogs.rejectedToast', { address, reason: t(`doorLogs.reasons.${reason}`) }),
+      'danger',
+    );
+    account.queryClient.invalidateQueries({ queryKey: doorLogKeys.myRejected() });
+  }
+}
+
+/**
+ * Sends one batch, and returns the rejected logs that the server did not store. The rejection of a
+ * log that its author has undone is ignored.
+ */
 export async function sendDoorLogs(
   account: Account,
   batch: DoorLogEntry[],
 ): Promise<LocalRejection[]> {
-  const { http, queryClient } = account;
   const { results, buildings } = await submitDoorLogs(
-    http,
+    account.http,
     batch.map(entry => entry.log),
   );
+  const undoneLogIds = getUndoneLogIds(account.outbox.store.getState().entries);
   const rejections: LocalRejection[] = [];
   for (const entry of batch) {
     const result = results.find(({ id }) => id === entry.log.id);
@@ -32,23 +63,15 @@ export async function sendDoorLogs(
       throw new Error(`response has no result for logId=${entry.log.id}`);
     }
     const reason = result.rejectionReason;
-    if (reason && !STORED_REASONS.includes(reason)) {
-      rejections.push({ ...entry, reason });
-    } else {
-      queryClient.setQueryData<HistoryLog[]>(doorLogKeys.ofBuilding(entry.log.buildingId), logs => [
-        { ...buildOwnLog(entry, account.userId), ...result },
-        ...(logs ?? []).filter(log => log.id !== result.id),
-      ]);
-    }
-    if (reason) {
-      account.runtime.overlays.showToast(
-        t('doorLogs.rejectedToast', {
-          address: entry.address,
-          reason: t(`doorLogs.reasons.${reason}`),
-        }),
-        'danger',
-      );
-      queryClient.invalidateQueries({ queryKey: doorLogKeys.myRejected() });
+    if (!reason) {
+      storeInHistory(account, entry, result);
+    } else if (!undoneLogIds.has(result.id)) {
+      if (STORED_REASONS.includes(reason)) {
+        storeInHistory(account, entry, result);
+      } else {
+        rejections.push({ ...entry, reason });
+      }
+      reportRejection(account, { ...entry, reason });
     }
   }
   account.progress.applyBuildings(buildings);
@@ -67,4 +90,5 @@ export async function sendUndo(account: Account, { logId, buildingId }: UndoEntr
     account.queryClient.invalidateQueries({ queryKey });
   }
   refetchTotalsUnlessLive(account);
+  await account.persister.flushChanges();
 }

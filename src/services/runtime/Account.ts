@@ -96,6 +96,10 @@ export class Account {
     this.queryClient.cancelQueries();
   }
 
+  isSignedIn(): boolean {
+    return this.runtime.sessionStore.getState().account === this;
+  }
+
   /** Describes an authenticated download of `path` for the device's file services. */
   buildDownload(path: string, fileName: string): Download {
     return { url: this.runtime.apiUrl + path, headers: this.headers, fileName };

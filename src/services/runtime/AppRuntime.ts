@@ -8,7 +8,7 @@ import { revokeSession, type SignInResult } from '../api/auth';
 import { createHttpClient, type HttpClient } from '../api/client';
 import { deleteAccount, type User } from '../api/users';
 import { Account } from './Account';
-import { ACCOUNT_KEY_PREFIX, getOutboxKey, SESSION_USER_KEY } from './storageKeys';
+import { getOutboxKey, isAccountKey, SESSION_USER_KEY } from './storageKeys';
 
 /** The stores and the session of one running app. */
 export class AppRuntime {
@@ -101,7 +101,7 @@ export class AppRuntime {
   }
 
   expireSession(account: Account): void {
-    if (this.sessionStore.getState().account === account) {
+    if (account.isSignedIn()) {
       this.overlays.showToast(t('errors.unauthenticated'), 'warning');
       this.closeAccount();
     }
@@ -112,8 +112,9 @@ export class AppRuntime {
     const { account } = this.sessionStore.getState();
     account?.stop();
     account?.notifier.close();
+    this.overlays.cancelConfirmation();
     this.sessionStore.setState({ status: 'ready', account: null });
-    await this.deleteSessionData();
+    await Promise.allSettled([this.deleteSessionData(), account?.persister.deleteStoredQueries()]);
   }
 
   /** Cached data is the likeliest cause of a render error that repeats. */
@@ -126,19 +127,19 @@ export class AppRuntime {
   private async openAccount(user: User, token: string): Promise<void> {
     const account = new Account(this, user, token);
     await account.restoreData();
+    // A second tap on Retry restores twice, and two outboxes would overwrite each other's entries.
+    this.sessionStore.getState().account?.stop();
     account.start();
     this.sessionStore.setState({ status: 'ready', account });
   }
 
   private async deleteSessionData(): Promise<void> {
     const { keychain, storage, files, notifications } = this.device;
-    const accountKeys = (await storage.getAllKeys()).filter(key =>
-      key.startsWith(ACCOUNT_KEY_PREFIX),
-    );
     // One failure must not keep the others from running. The next signed-out launch repeats them.
     await Promise.allSettled([
       keychain.deleteToken(),
-      storage.removeMany([SESSION_USER_KEY, ...accountKeys]),
+      storage.removeMany([SESSION_USER_KEY]),
+      storage.getAllKeys().then(keys => storage.removeMany(keys.filter(isAccountKey))),
       files.clearCache(),
       notifications.cancelAllNotifications(),
     ]);
