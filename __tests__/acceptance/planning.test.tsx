@@ -60,6 +60,12 @@ it('names projected coordinates as the cause of a refusal', async () => {
   expect(await phone.findByText(/coordinates are projected/)).toBeOnTheScreen();
 });
 
+it('names the nearest town when the coordinates could be swapped', async () => {
+  const { phone } = await startImport([HEADER, 'Main Street,1,30.0626,31.2497,5']);
+
+  expect(await phone.findByText(/^The nearest town is Cairo/)).toBeOnTheScreen();
+});
+
 it('keeps the preview when the import fails offline', async () => {
   const { phone } = await startImport([HEADER, ...buildAddressRows(2)]);
   await phone.findByLabelText('10 Doors');

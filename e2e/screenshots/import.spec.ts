@@ -24,6 +24,18 @@ async function chooseFile(phone, buttonName, lines) {
   await (await chooser).setFiles({ name: 'harlem-addresses.csv', mimeType: 'text/csv', buffer });
 }
 
+/** The server handles the request, and its response waits for the returned function. */
+async function holdResponse(page, url) {
+  let releaseResponse;
+  const release = new Promise(resolve => (releaseResponse = resolve));
+  await page.route(url, async route => {
+    const response = await route.fetch();
+    await release;
+    await route.fulfill({ response });
+  });
+  return releaseResponse;
+}
+
 async function createDraftCampaign(request) {
   const account = await request.post('/control/accounts', {
     data: { email: DEMO_EMAILS.organizer },
@@ -64,7 +76,11 @@ test('ImportBuildings and SplitTeams, from a file to teams', async ({ openPhone,
   await phone.enterText('Number of teams', '8');
   await expect(phone.getButton('Create 8 teams')).toBeEnabled();
   await phone.captureScreen('SplitTeams-new');
+  const releaseResponse = await holdResponse(phone.page, /team-splits/);
   await phone.pressButton('Create 8 teams');
+  await expect(phone.getText('Drawing the territories… 87%')).toBeVisible();
+  await phone.captureScreen('SplitTeams-progress');
+  releaseResponse();
   await expect(phone.getButton('Open the campaign')).toBeVisible();
   await phone.captureScreen('SplitTeams-done');
 });

@@ -36,4 +36,8 @@ def check_coordinates(choice: ColumnChoice, usable_row_count: int, skipped: Skip
             if is_one_column
             else "Choose each one's column for the other."
         )
-        raise AddressFileError(f"Latitude and longitude are swapped. {remedy}", choice)
+        raise AddressFileError(
+            f"Latitude and longitude are swapped. {remedy} "
+            "If they are right, draw the campaign's area first.",
+            choice,
+        )

@@ -1,8 +1,7 @@
 """The counting rule: rows with the same street and house number are one building."""
 
 import math
-from collections import Counter, defaultdict
-from functools import cache
+from collections import Counter
 from typing import NamedTuple
 
 from stoopside.imports.addresses import (
@@ -10,7 +9,6 @@ from stoopside.imports.addresses import (
     format_street_name,
 )
 from stoopside.imports.rows import AddressRow
-from stoopside.streets.names import normalize_house_number, normalize_name
 
 # About 300 metres: more than one address spans.
 DISTANT_ROW_DEGREES = 0.003
@@ -29,14 +27,6 @@ class ImportedBuilding(NamedTuple):
     door_count: int
     # A single row without a door value says nothing about the building's size.
     is_door_count_known: bool
-
-
-def group_rows(rows: list[AddressRow]) -> RowGroups:
-    get_street_key, get_number_key = cache(normalize_name), cache(normalize_house_number)
-    groups = defaultdict(list)
-    for row in rows:
-        groups[get_street_key(row.street_name), get_number_key(row.house_number)].append(row)
-    return groups
 
 
 def merge_rows(groups: RowGroups) -> list[ImportedBuilding]:

@@ -1,32 +1,26 @@
 """From a file's bytes to its buildings. It uses no database, and runs in a worker process."""
 
-from collections import defaultdict
 from dataclasses import dataclass, field
-from itertools import compress
+from itertools import islice
 
 import numpy as np
 
-from stoopside.buildings.models import MAX_BUILDINGS_PER_CAMPAIGN, MAX_DOOR_COUNT
+from stoopside.buildings.models import MAX_DOOR_COUNT
 from stoopside.campaigns.area import AreaPolygon
 from stoopside.geometry import build_outline
+from stoopside.imports.collection import RowCollector
 from stoopside.imports.columns import choose_columns, sample_columns
 from stoopside.imports.diagnosis import SkippedRows, check_coordinates, check_mapping
 from stoopside.imports.errors import AddressFileError
 from stoopside.imports.formats.detection import read_table
-from stoopside.imports.limits import check_row_count
-from stoopside.imports.merging import (
-    ImportedBuilding,
-    RowGroups,
-    count_distant_rows,
-    group_rows,
-    merge_rows,
-)
-from stoopside.imports.placement import find_misplaced_rows
-from stoopside.imports.rows import AddressRow, RowParser
+from stoopside.imports.limits import check_building_count, check_row_count
+from stoopside.imports.merging import ImportedBuilding, count_distant_rows, merge_rows
+from stoopside.imports.rows import RowParser
 from stoopside.imports.schemas import ColumnChoice, ColumnMapping, FileReport, SkipCount, SkippedRow
 from stoopside.imports.tables import Table
-from stoopside.imports.values import SkippedRowError
+from stoopside.progress import ReportProgress, ignore_progress
 
+CHUNK_ROW_COUNT = 10_000
 AREA_MARGIN_METERS = 40
 MAX_LISTED_ROWS_PER_REASON = 1000
 
@@ -46,7 +40,9 @@ class ParsedFile:
     report: FileReport
 
 
-def parse_address_file(request: ParseRequest) -> ParsedFile:
+def parse_address_file(
+    request: ParseRequest, report_progress: ReportProgress = ignore_progress
+) -> ParsedFile:
     """Raises AddressFileError."""
     table = read_table(request.content)
     samples = sample_columns(table)
@@ -54,12 +50,14 @@ def parse_address_file(request: ParseRequest) -> ParsedFile:
         raise AddressFileError("This file has no addresses in it.")
     choice = choose_columns(samples, request.mapping)
     check_mapping(choice)
-    rows, skipped = _parse_rows(table, RowParser(choice.column_mapping, samples))
-    rows, misplaced = _remove_misplaced_rows(rows, request)
-    skipped |= misplaced
+    parser = RowParser(choice.column_mapping, samples)
+    collector = RowCollector(parser, request.area, request.known_positions)
+    _collect_rows(table, collector, report_progress)
+    groups, skipped, location = collector.groups, collector.skipped, collector.location
+    rows = [row for group in groups.values() for row in group]
     check_coordinates(choice, len(rows), skipped)
-    groups = group_rows(rows)
-    buildings = _merge_within_limits(groups, choice)
+    buildings = merge_rows(groups)
+    _check_door_counts(buildings, choice)
 
     positions = [(building.lng, building.lat) for building in buildings]
     area = request.area
@@ -83,47 +81,27 @@ def parse_address_file(request: ParseRequest) -> ParsedFile:
         skipped_rows=_list_skipped_rows(skipped),
         unread_sheet_names=table.unread_sheet_names,
         guessed_spelling=next(accented_names, None) if table.is_encoding_guessed else None,
+        unconfirmed_town_name=location.unconfirmed_town_name
+        if location and not request.area
+        else None,
         area_polygon=area,
         positions=positions,
     )
     return ParsedFile(buildings, report)
 
 
-def _parse_rows(table: Table, parser: RowParser) -> tuple[list[AddressRow], SkippedRows]:
-    rows = []
-    skipped = defaultdict(list)
-    for row_count, row in enumerate(table.rows, 1):
+def _collect_rows(table: Table, collector: RowCollector, report_progress: ReportProgress) -> None:
+    """Check the limits after each chunk, so that an oversized file is refused before its end."""
+    row_count = 0
+    while chunk := list(islice(table.rows, CHUNK_ROW_COUNT)):
+        row_count += len(chunk)
         check_row_count(row_count)
-        try:
-            rows.append(parser.parse_row(row))
-        except SkippedRowError as error:
-            skipped[error.reason].append(row.number)
-    return rows, dict(skipped)
+        collector.add_rows(chunk)
+        check_building_count(len(collector.groups))
+        report_progress(min(1, chunk[-1].number / table.estimated_length))
 
 
-def _remove_misplaced_rows(
-    rows: list[AddressRow], request: ParseRequest
-) -> tuple[list[AddressRow], SkippedRows]:
-    if not rows:
-        return [], {}
-    positions = np.array([(row.lng, row.lat) for row in rows])
-    masks = find_misplaced_rows(positions, request.area, request.known_positions)
-    skipped = {
-        reason: [row.number for row in compress(rows, mask)]
-        for reason, mask in masks.items()
-        if mask.any()
-    }
-    return list(compress(rows, ~np.any(list(masks.values()), axis=0))), skipped
-
-
-def _merge_within_limits(groups: RowGroups, choice: ColumnChoice) -> list[ImportedBuilding]:
-    if len(groups) > MAX_BUILDINGS_PER_CAMPAIGN:
-        raise AddressFileError(
-            f"This file has {len(groups):,} buildings, and a campaign can have up to "
-            f"{MAX_BUILDINGS_PER_CAMPAIGN:,}. Draw a smaller area for the campaign first: "
-            "rows outside it are skipped."
-        )
-    buildings = merge_rows(groups)
+def _check_door_counts(buildings: list[ImportedBuilding], choice: ColumnChoice) -> None:
     for building in buildings:
         if building.door_count > MAX_DOOR_COUNT:
             raise AddressFileError(
@@ -131,7 +109,6 @@ def _merge_within_limits(groups: RowGroups, choice: ColumnChoice) -> list[Import
                 f"than {MAX_DOOR_COUNT:,} doors. Check the column for doors.",
                 choice,
             )
-    return buildings
 
 
 def _list_skipped_rows(skipped: SkippedRows) -> list[SkippedRow]:

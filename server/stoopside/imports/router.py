@@ -11,6 +11,7 @@ from stoopside.files.forms import open_upload_form
 from stoopside.imports import service
 from stoopside.imports.limits import MAX_FILE_SIZE
 from stoopside.imports.schemas import ColumnsErrorBody, ImportOptions, ImportResult
+from stoopside.live.job_progress import JobProgress
 from stoopside.live.updates import LiveUpdates
 from stoopside.processes import release_connection
 
@@ -49,12 +50,13 @@ async def import_buildings(
     response: Response,
     session: DatabaseSession,
     live: LiveUpdates,
+    report_progress: JobProgress,
 ) -> ImportResult:
     """Add the buildings of an address file, all or nothing."""
     # An upload from a phone can take minutes.
     await release_connection(session)
     content, options = await _read_form(request)
-    result = await service.import_buildings(session, campaign, content, options)
+    result = await service.import_buildings(session, campaign, content, options, report_progress)
     if options.dry_run:
         response.status_code = 200
     else:

@@ -95,6 +95,9 @@ class FileReport(ColumnChoice):
     guessed_spelling: str | None = Field(
         description="A street name with accents to check, if the file is not in a Unicode encoding."
     )
+    unconfirmed_town_name: str | None = Field(
+        description="The nearest town, if the coordinates would also be plausible when swapped."
+    )
     area_polygon: AreaPolygon | None
     positions: list[tuple[float, float]] = Field(description="[longitude, latitude] per building.")
 

@@ -12,15 +12,22 @@ from stoopside.imports.parsing import ParsedFile, ParseRequest, parse_address_fi
 from stoopside.imports.schemas import ImportOptions, ImportResult
 from stoopside.imports.storage import ImportChanges, find_changes, store_changes
 from stoopside.processes import BULK_JOBS, run_in_process
+from stoopside.progress import ReportProgress
 
 
 async def import_buildings(
-    session: AsyncSession, campaign: Campaign, content: bytes, options: ImportOptions
+    session: AsyncSession,
+    campaign: Campaign,
+    content: bytes,
+    options: ImportOptions,
+    report_progress: ReportProgress,
 ) -> ImportResult:
     area = _read_area(campaign)
     known_positions = await _list_known_positions(session)
     parsed = await _parse_file(
-        session, ParseRequest(content, options.column_mapping, area, known_positions)
+        session,
+        ParseRequest(content, options.column_mapping, area, known_positions),
+        report_progress,
     )
     if options.dry_run:
         changes = await find_changes(session, campaign.id, parsed.buildings)
@@ -44,9 +51,13 @@ async def _list_known_positions(session: AsyncSession) -> list[tuple[float, floa
     return [(lng, lat) for lng, lat in corners]
 
 
-async def _parse_file(session: AsyncSession, request: ParseRequest) -> ParsedFile:
+async def _parse_file(
+    session: AsyncSession, request: ParseRequest, report_progress: ReportProgress
+) -> ParsedFile:
     try:
-        return await run_in_process(session, BULK_JOBS, parse_address_file, request)
+        return await run_in_process(
+            session, BULK_JOBS, parse_address_file, request, report_progress
+        )
     except AddressFileError as error:
         if error.choice is None:
             raise InvalidFieldsError({"file": str(error)}) from error

@@ -25,6 +25,8 @@ class Row(NamedTuple):
 class Table:
     column_names: list[str]
     rows: Iterator[Row]
+    # About the number of the last row. It serves only to report progress.
+    estimated_length: int = 1
     unread_sheet_names: list[str] = field(default_factory=list)
     is_encoding_guessed: bool = False
 

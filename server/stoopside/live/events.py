@@ -30,7 +30,16 @@ class NotificationCreated(BaseModel):
     notification_id: UUID
 
 
-LiveEvent = BuildingsChanged | CampaignInvalidated | SessionsRevoked | NotificationCreated
+class JobProgressed(BaseModel):
+    kind: Literal["job_progressed"] = "job_progressed"
+    session_id: UUID
+    job_id: UUID
+    share: float
+
+
+LiveEvent = (
+    JobProgressed | BuildingsChanged | CampaignInvalidated | SessionsRevoked | NotificationCreated
+)
 
 event_adapter: TypeAdapter[LiveEvent] = TypeAdapter(
     Annotated[LiveEvent, Field(discriminator="kind")]

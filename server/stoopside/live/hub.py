@@ -9,11 +9,12 @@ from stoopside.live.connection import CloseCode, LiveConnection, broadcast_frame
 from stoopside.live.events import (
     BuildingsChanged,
     CampaignInvalidated,
+    JobProgressed,
     LiveEvent,
     NotificationCreated,
     SessionsRevoked,
 )
-from stoopside.live.schemas import NotificationFrame
+from stoopside.live.schemas import NotificationFrame, ProgressFrame
 from stoopside.notifications.models import InboxEntry, Notification
 from stoopside.notifications.schemas import NotificationMessage
 from stoopside.orm import match_ids
@@ -60,6 +61,8 @@ class LiveHub:
             case SessionsRevoked():
                 self.revocation_count += 1
                 await self._close_revoked_sessions()
+            case JobProgressed():
+                self._send_progress(event)
             case NotificationCreated():
                 await self._send_notification(event.notification_id)
 
@@ -85,6 +88,12 @@ class LiveHub:
             elif principal != connection.user:
                 # The client reconnects, and its subscriptions are checked against its new role.
                 connection.request_close(CloseCode.TRY_AGAIN_LATER)
+
+    def _send_progress(self, event: JobProgressed) -> None:
+        broadcast_frame(
+            (c for c in self._connections if c.user.session_id == event.session_id),
+            ProgressFrame(type="progress", job_id=event.job_id, share=event.share),
+        )
 
     async def _send_notification(self, notification_id: UUID) -> None:
         connected_user_ids = {connection.user.id for connection in self._connections}

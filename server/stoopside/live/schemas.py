@@ -56,9 +56,19 @@ class NotificationFrame(ApiModel):
     notification: NotificationMessage
 
 
+class ProgressFrame(ApiModel):
+    """The finished share, from 0 to 1, of the import or split that was requested with `jobId`."""
+
+    type: Literal["progress"]
+    job_id: UUID
+    share: float
+
+
 class ClientFrame(RootModel[AuthFrame | SubscribeFrame | UnsubscribeFrame | PingFrame]):
     pass
 
 
-class ServerFrame(RootModel[TotalFrame | InvalidateFrame | NotificationFrame | PongFrame]):
+class ServerFrame(
+    RootModel[TotalFrame | InvalidateFrame | NotificationFrame | ProgressFrame | PongFrame]
+):
     pass

@@ -10,6 +10,7 @@ from collections.abc import Sequence
 import numpy as np
 
 from stoopside.geometry import Floats, Integers, project_positions
+from stoopside.progress import ReportProgress, ignore_progress
 from stoopside.splits.cuts import Group, build_sort_keys, build_transfer_keys, find_best_cut
 from stoopside.splits.relaxation import find_nearest_centers, relax_territories
 from stoopside.splits.runs import Site, find_links, get_positions, order_by_street_side
@@ -23,7 +24,9 @@ NEIGHBOR_COUNT = 5
 GOLDEN_RATIO = (1 + 5**0.5) / 2
 
 
-def partition_sites(sites: Sequence[Site], team_count: int) -> list[list[int]]:
+def partition_sites(
+    sites: Sequence[Site], team_count: int, report_progress: ReportProgress = ignore_progress
+) -> list[list[int]]:
     """Return the indexes of each territory's sites. `team_count` is at most `len(sites)`."""
     order = order_by_street_side(sites)
     ordered_sites = [sites[index] for index in order]
@@ -31,10 +34,10 @@ def partition_sites(sites: Sequence[Site], team_count: int) -> list[list[int]]:
     weights = _build_weights(np.array([site.door_count for site in ordered_sites]), team_count)
     group = Group(points, weights, find_links(ordered_sites, points))
     bisection = _bisect_group(group, np.arange(len(sites)), team_count)
-    territories = _refine_territories(group, relax_territories(group, bisection))
+    territories = _refine_territories(group, relax_territories(group, bisection), report_progress)
     if _measure_imbalances(group, territories).max() > MAX_IMBALANCE:
         # k-means does not carry a surplus across a wide gap, as between villages; bisection does.
-        candidates = [territories, _refine_territories(group, bisection)]
+        candidates = [territories, _refine_territories(group, bisection, ignore_progress)]
         territories = min(candidates, key=lambda c: (_measure_imbalances(group, c) ** 4).sum())
     return [[order[index] for index in territory] for territory in territories]
 
@@ -71,9 +74,14 @@ def _measure_imbalances(group: Group, territories: list[Integers]) -> Floats:
     return np.array([abs(group.weights[territory].sum() - 1) for territory in territories])
 
 
-def _refine_territories(group: Group, initial_territories: list[Integers]) -> list[Integers]:
+def _refine_territories(
+    group: Group, initial_territories: list[Integers], report_progress: ReportProgress
+) -> list[Integers]:
     territories = list(initial_territories)
     for round_index in range(ROUND_COUNT + REPAIR_ROUND_COUNT):
+        if round_index <= ROUND_COUNT:
+            # The work before these rounds, and that after them, each take about as long as one.
+            report_progress((round_index + 1) / (ROUND_COUNT + 2))
         _recut_pairs(group, territories, round_index)
     return territories
 

@@ -15,6 +15,7 @@ from stoopside.geometry import (
     measure_distances,
     project_positions,
 )
+from stoopside.progress import ReportProgress, ignore_progress
 from stoopside.splits.partition import partition_sites
 from stoopside.splits.runs import Site, get_positions
 from stoopside.splits.schemas import SplitTeam
@@ -62,11 +63,16 @@ class Assignment:
 
 
 def plan_split(
-    buildings: list[SplitBuilding], teams: list[ExistingTeam], team_count: int
+    buildings: list[SplitBuilding],
+    teams: list[ExistingTeam],
+    team_count: int,
+    report_progress: ReportProgress = ignore_progress,
 ) -> list[Assignment]:
     """Share the remaining doors. A finished building stays with its team, and so do its logs."""
     unfinished = [building for building in buildings if building.remaining_doors > 0]
-    partition = partition_sites([building.site for building in unfinished], team_count)
+    partition = partition_sites(
+        [building.site for building in unfinished], team_count, report_progress
+    )
     territories = _sort_for_reading([[unfinished[i] for i in indexes] for indexes in partition])
     matched_teams = _match_teams(territories, teams)
     new_names = _generate_names({team.name for team in teams})

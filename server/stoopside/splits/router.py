@@ -3,6 +3,7 @@ from fastapi import APIRouter, Response
 from stoopside.auth.dependencies import ORGANIZER_ONLY
 from stoopside.campaigns.dependencies import VisibleCampaign
 from stoopside.database import DatabaseSession
+from stoopside.live.job_progress import JobProgress
 from stoopside.live.updates import LiveUpdates
 from stoopside.notifications.notifier import AppNotifier
 from stoopside.splits import service
@@ -23,6 +24,7 @@ async def split_campaign(
     response: Response,
     session: DatabaseSession,
     live: LiveUpdates,
+    report_progress: JobProgress,
     notifier: AppNotifier,
 ) -> SplitResult:
     """Share the campaign's remaining doors equally among `teamCount` teams."""
@@ -31,4 +33,4 @@ async def split_campaign(
     else:
         # Scheduled first, so that it does not wait for the mail about changed meeting points.
         live.invalidate_campaign(campaign.id)
-    return await service.split_campaign(session, notifier, campaign.id, body)
+    return await service.split_campaign(session, notifier, campaign.id, body, report_progress)

@@ -10,6 +10,7 @@ from stoopside.errors import ConflictError, InvalidFieldsError
 from stoopside.notifications.notifier import Notifier
 from stoopside.orm import count_rows, match_ids
 from stoopside.processes import BULK_JOBS, run_in_process
+from stoopside.progress import ReportProgress
 from stoopside.splits import queries
 from stoopside.splits.planning import Assignment, SplitBuilding, plan_split
 from stoopside.splits.queries import TeamState
@@ -26,7 +27,11 @@ class NothingToSplitError(ConflictError):
 
 
 async def split_campaign(
-    session: AsyncSession, notifier: Notifier, campaign_id: UUID, body: SplitRequest
+    session: AsyncSession,
+    notifier: Notifier,
+    campaign_id: UUID,
+    body: SplitRequest,
+    report_progress: ReportProgress,
 ) -> SplitResult:
     buildings = await queries.list_buildings(session, campaign_id)
     states = await queries.list_team_states(session, campaign_id)
@@ -34,7 +39,7 @@ async def split_campaign(
     teams = [state.team for state in states]
     kept_teams, removed_teams = teams[: body.team_count], teams[body.team_count :]
     assignments = await run_in_process(
-        session, BULK_JOBS, plan_split, buildings, kept_teams, body.team_count
+        session, BULK_JOBS, plan_split, buildings, kept_teams, body.team_count, report_progress
     )
     if not body.dry_run:
         await lock_campaign(session, campaign_id)

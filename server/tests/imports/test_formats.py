@@ -62,6 +62,33 @@ def test_utf_8_with_many_symbols_is_not_read_as_a_code_page():
     assert parse_file(build_csv(*rows)).report.building_count == 30
 
 
+@pytest.mark.parametrize(
+    ("encoding", "street_names"),
+    [
+        ("cp1250", ["Świętokrzyska", "Księdza Skorupki", "Żelazna"]),
+        ("cp1251", ["Невский проспект", "Гороховая улица"]),
+        ("cp1252", ["Main Street", "Peña Boulevard", "St. Mark’s Place"]),
+        ("cp850", ["Müllerstraße", "Schönhauser Allee", "Gärtnerweg"]),
+        ("mac-roman", ["Allée des Chênes", "Rue du Château", "Avenue Général Leclerc"]),
+    ],
+)
+def test_code_page_gives_the_clean_result(encoding, street_names):
+    content = build_csv(
+        *(f"{name},{n},40.8,-73.95,4" for name in street_names for n in range(1, 6))
+    )
+
+    assert read_buildings(content.decode().encode(encoding)) == read_buildings(content)
+
+
+@pytest.mark.parametrize("delimiter", ["\t", ";", ","])
+def test_cell_that_starts_with_a_quoted_word_is_text(delimiter):
+    content = build_csv('"Old" Mill Road,1,40.8,-73.95,4', "Main St,2,40.8,-73.95,4")
+
+    buildings = read_buildings(content.replace(b",", delimiter.encode()))
+
+    assert [street_name for street_name, *_ in buildings] == ['"Old" Mill Road', "Main St"]
+
+
 def test_guessed_encoding_is_reported_with_a_name_to_check():
     assert parse_file(CLEAN_TEXT.encode("cp1252")).report.guessed_spelling == "Allée des Cités"
 
@@ -95,8 +122,15 @@ def test_file_over_the_row_limit_is_refused():
 
 
 def test_file_over_the_building_limit_is_refused():
-    with pytest.raises(AddressFileError, match="25,001 buildings"):
+    with pytest.raises(AddressFileError, match="more than 25,000 buildings"):
         parse_file(build_csv(*(f"Main St,{number},40.8,-73.9,1" for number in range(25_001))))
+
+
+def test_rows_after_the_building_limit_are_not_parsed():
+    rows = [f"Main St,{number},40.8,-73.9,1" for number in range(40_000)]
+
+    with pytest.raises(AddressFileError, match="more than 25,000 buildings"):
+        parse_file(build_csv(*rows, '"an unclosed quotation'))
 
 
 def test_workbook_over_the_unpacked_limit_is_refused():

@@ -77,9 +77,27 @@ def test_projected_coordinates_are_named():
         ("-73.95,40.8", {"area": AreaPolygon(**HARLEM_AREA)}),
         ("-73.95,40.8", {}),
         ("-122.4,37.8", {}),
-        ("5.83,49.32", {"known_positions": [(5.8, 49.3)]}),
+        ("5.83,49.32", {}),
+        ("30.3,59.94", {}),
+        ("31.24,30.04", {"known_positions": [(31.2, 30.0)]}),
     ],
 )
 def test_swapped_coordinates_are_named(position, fields):
     with pytest.raises(AddressFileError, match="swapped"):
         parse_file(build_csv(f"Main St,1,{position},4"), **fields)
+
+
+def test_nearest_town_is_reported_when_both_axis_orders_are_plausible():
+    report = parse_file(build_csv("Main St,1,30.0626,31.2497,4")).report
+
+    assert report.unconfirmed_town_name == "Cairo"
+
+
+@pytest.mark.parametrize(
+    ("position", "fields"),
+    [("49.32,5.83", {}), ("30.04,31.24", {"known_positions": [(31.2, 30.0)]})],
+)
+def test_no_town_is_reported_when_the_axis_order_is_certain(position, fields):
+    report = parse_file(build_csv(f"Main St,1,{position},4"), **fields).report
+
+    assert (report.building_count, report.unconfirmed_town_name) == (1, None)

@@ -13,10 +13,17 @@ interface Props {
   fileName: string;
   rowCount: number | undefined;
   uploadShare: number | null;
+  readShare: number;
   onChange: () => void;
 }
 
-export function ImportFileCard({ fileName, rowCount, uploadShare, onChange }: Props): ReactElement {
+export function ImportFileCard({
+  fileName,
+  rowCount,
+  uploadShare,
+  readShare,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -26,7 +33,7 @@ export function ImportFileCard({ fileName, rowCount, uploadShare, onChange }: Pr
     }
     return uploadShare < 1
       ? t('upload.progress', { percent: Math.floor(uploadShare * 100) })
-      : t('imports.reading');
+      : t('imports.reading', { percent: Math.floor(readShare * 100) });
   }
 
   return (
@@ -51,7 +58,7 @@ export function ImportFileCard({ fileName, rowCount, uploadShare, onChange }: Pr
           }
         />
       </RowGroup>
-      {uploadShare !== null && <ProgressBar value={uploadShare} total={1} />}
+      {uploadShare !== null && <ProgressBar value={uploadShare + readShare} total={2} />}
     </>
   );
 }

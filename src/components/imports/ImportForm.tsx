@@ -17,7 +17,7 @@ interface Props {
 
 export function ImportForm({ fileName, buildingImport }: Props): ReactElement {
   const { t } = useTranslation();
-  const { choice, preview, previewError, uploadShare, isStoring } = buildingImport;
+  const { choice, preview, previewError, uploadShare, readShare, isStoring } = buildingImport;
   const newCount = preview?.newBuildingCount ?? 0;
   const updatedCount = preview?.updatedBuildingCount ?? 0;
   const submitLabel =
@@ -32,6 +32,7 @@ export function ImportForm({ fileName, buildingImport }: Props): ReactElement {
           fileName={fileName}
           rowCount={preview?.rowCount}
           uploadShare={uploadShare}
+          readShare={readShare}
           onChange={buildingImport.chooseFile}
         />
         {previewError && (

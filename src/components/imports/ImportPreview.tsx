@@ -45,6 +45,13 @@ export const ImportPreview = memo(({ preview }: { preview: ImportResult }): Reac
           style={styles.map}
         />
       )}
+      {preview.unconfirmedTownName !== null && (
+        <NoticeRow
+          tone="warning"
+          icon={TriangleAlert}
+          message={t('imports.unconfirmedTown', { name: preview.unconfirmedTownName })}
+        />
+      )}
       <RowReport preview={preview} />
       {preview.guessedSpelling !== null && (
         <NoticeRow

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../contexts/RuntimeContext';
+import type { JobProgress } from '../../hooks/planning/useJobProgress';
 import { useSplitPreview } from '../../hooks/planning/useSplit';
 import type { Campaign } from '../../services/api/campaigns';
 import { countDaysFromToday } from '../../utils/DateFormat';
@@ -12,8 +13,10 @@ import { FailureNotice } from '../ui/FailureNotice';
 import { Column } from '../ui/Layout';
 import { List } from '../ui/List';
 import { NoticeRow } from '../ui/NoticeRow';
+import { ProgressBar } from '../ui/ProgressBar';
 import { StickyBar } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 import { MAX_TEAM_COUNT, SplitOptions, type SplitValues } from './SplitOptions';
 import { TerritoryMap } from './TerritoryMap';
 import { TerritoryRow } from './TerritoryRow';
@@ -26,6 +29,7 @@ const DEFAULT_MEETING_HOUR = 10;
 interface Props {
   campaign: Campaign;
   existingTeamCount: number;
+  progress: JobProgress;
   isSubmitting: boolean;
   onSubmit: (values: SplitValues) => void;
 }
@@ -43,13 +47,14 @@ function suggestValues(campaign: Campaign, existingTeamCount: number): SplitValu
 export function SplitForm({
   campaign,
   existingTeamCount,
+  progress,
   isSubmitting,
   onSubmit,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const overlays = useOverlays();
   const [values, setValues] = useState(() => suggestValues(campaign, existingTeamCount));
-  const preview = useSplitPreview(campaign.id, values);
+  const preview = useSplitPreview(campaign.id, values, progress);
   const teams = preview.data?.teams ?? [];
   const hasTeams = existingTeamCount > 0;
   const submitLabel = t(hasTeams ? 'splits.share' : 'splits.create', { count: values.teamCount });
@@ -87,7 +92,7 @@ export function SplitForm({
         ListHeaderComponent={
           <Column gap="sm">
             {preview.isPending && <Skeleton blockHeights={[330]} isInset />}
-            {preview.data && <TerritoryMap teams={teams} isOutdated={preview.isFetching} />}
+            {preview.data && <TerritoryMap teams={teams} />}
             {preview.error && <FailureNotice error={preview.error} onRetry={preview.refetch} />}
             <SplitOptions
               values={values}
@@ -100,8 +105,16 @@ export function SplitForm({
         }
       />
       <StickyBar>
+        {(preview.isFetching || isSubmitting) && (
+          <Column gap="xs">
+            <Text variant="meta" color="textMuted">
+              {t('splits.computing', { percent: Math.floor(progress.share * 100) })}
+            </Text>
+            <ProgressBar value={progress.share} total={1} />
+          </Column>
+        )}
         <Button
-          label={preview.isFetching ? t('splits.computing') : submitLabel}
+          label={submitLabel}
           isDisabled={preview.isFetching || !preview.isSuccess}
           isLoading={isSubmitting}
           onPress={submitSplit}

@@ -1,16 +1,13 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
-import { createStyles, useTheme } from '../../contexts/ThemeContext';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { spacing } from '../../constants/theme';
 import type { MapMarker } from '../../device/componentProps';
 import type { SplitTeam } from '../../services/api/planning';
 import { getPaletteColor } from '../../utils/colors';
 import { type Bounds, getBounds, getPolygonCorners, type Point } from '../../utils/geo';
 import { MapFrame } from '../map/MapFrame';
 import { TeamAvatar } from '../ui/Avatar';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
 
 const LABEL_SIZE = 26;
 /** More labels than this would hide the outlines. They appear as the user zooms in. */
@@ -18,7 +15,6 @@ const MAX_LABEL_COUNT = 60;
 
 interface Props {
   teams: SplitTeam[];
-  isOutdated: boolean;
 }
 
 function buildLabel({ name, centerLat, centerLng }: SplitTeam, index: number): MapMarker {
@@ -37,10 +33,8 @@ function isWithinBounds({ lat, lng }: Point, { north, south, east, west }: Bound
   return lat >= south && lat <= north && lng >= west && lng <= east;
 }
 
-export const TerritoryMap = memo(({ teams, isOutdated }: Props): ReactElement => {
+export const TerritoryMap = memo(({ teams }: Props): ReactElement => {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
   const height = useWindowDimensions().height * 0.44;
   const polygons = teams.map(({ outline }, index) => ({
     id: String(index),
@@ -60,28 +54,10 @@ export const TerritoryMap = memo(({ teams, isOutdated }: Props): ReactElement =>
       markers={labels.length <= MAX_LABEL_COUNT ? labels : []}
       onVisibleBoundsChange={setVisibleBounds}
       style={[styles.map, { height }]}
-    >
-      {isOutdated && (
-        <Row style={styles.progress}>
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-          <Text variant="label" maxFontSizeMultiplier={1.4}>
-            {t('splits.computing')}
-          </Text>
-        </Row>
-      )}
-    </MapFrame>
+    />
   );
 });
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   map: { marginHorizontal: -spacing.lg, marginTop: -spacing.lg },
-  progress: {
-    alignSelf: 'center',
-    margin: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    boxShadow: `0 1px 4px ${colors.shadow}`,
-  },
-}));
+});

@@ -13,6 +13,7 @@ import {
 } from '../../services/api/planning';
 import { exceedsMegabytes } from '../../utils/fileSize';
 import { useCampaignMutation } from '../campaigns/useCampaignMutation';
+import { useJobProgress } from './useJobProgress';
 
 export const MAX_FILE_MEGABYTES = 50;
 export const REQUIRED_FIELDS: (keyof ColumnMapping)[] = [
@@ -32,6 +33,8 @@ export interface BuildingImport {
   result: ImportResult | undefined;
   /** The share of the file that was sent, or null when no request is running. */
   uploadShare: number | null;
+  /** The share of the file that the server has read. */
+  readShare: number;
   isStoring: boolean;
   chooseFile: () => void;
   changeMapping: (columnMapping: ColumnMapping) => void;
@@ -46,10 +49,17 @@ export function useBuildingImport(campaignId: string): BuildingImport {
   const [file, setFile] = useState<PickedFile>();
   const [choice, setChoice] = useState<ColumnChoice>();
   const [uploadShare, setUploadShare] = useState(0);
+  const reading = useJobProgress();
 
   function sendFile(source: Source, dryRun: boolean): Promise<ImportResult> {
     setUploadShare(0);
-    return importBuildings(http, campaignId, { ...source, dryRun, onProgress: setUploadShare });
+    const jobId = reading.startJob();
+    return importBuildings(http, campaignId, {
+      ...source,
+      jobId,
+      dryRun,
+      onProgress: setUploadShare,
+    });
   }
 
   const storing = useCampaignMutation(campaignId, (_http, source: Source) =>
@@ -101,6 +111,7 @@ export function useBuildingImport(campaignId: string): BuildingImport {
     previewError: previewing.error,
     result: storing.data,
     uploadShare: previewing.isPending || storing.isPending ? uploadShare : null,
+    readShare: reading.share,
     isStoring: storing.isPending,
     chooseFile: () => picking.mutate(),
     changeMapping,

@@ -13,6 +13,7 @@ import {
 } from '../../services/api/planning';
 import { planningKeys } from '../../services/query/planningKeys';
 import { useCampaignMutation } from '../campaigns/useCampaignMutation';
+import type { JobProgress } from './useJobProgress';
 
 const PREVIEW_DELAY_MS = 400;
 
@@ -20,14 +21,16 @@ const PREVIEW_DELAY_MS = 400;
 export function useSplitPreview(
   campaignId: string,
   body: SplitRequest,
+  progress: JobProgress,
 ): UseQueryResult<SplitResult> {
   const { http } = useAccount();
   return useQuery({
     queryKey: planningKeys.splitPreview(campaignId, body.teamCount),
     async queryFn({ signal }) {
+      const jobId = progress.startJob();
       // Another tap on the stepper aborts this query before it costs the server a computation.
       await new Promise<void>(resolve => setTimeout(resolve, PREVIEW_DELAY_MS));
-      return splitCampaign(http, campaignId, { ...body, dryRun: true }, signal);
+      return splitCampaign(http, campaignId, { ...body, dryRun: true }, jobId, signal);
     },
     placeholderData: keepPreviousData,
     gcTime: 0,
@@ -35,9 +38,12 @@ export function useSplitPreview(
   });
 }
 
-export function useSplit(campaignId: string): UseMutationResult<SplitResult, Error, SplitRequest> {
+export function useSplit(
+  campaignId: string,
+  progress: JobProgress,
+): UseMutationResult<SplitResult, Error, SplitRequest> {
   return useCampaignMutation(campaignId, (http, body: SplitRequest) =>
-    splitCampaign(http, campaignId, body),
+    splitCampaign(http, campaignId, body, progress.startJob()),
   );
 }
 

@@ -7,7 +7,7 @@ export const planningStrings = {
     tooLarge: 'That file is over {{megabytes}} MB. Save a smaller part of it.',
     change: 'Change',
     changeFile: 'Change file',
-    reading: 'Reading the addresses…',
+    reading: 'Reading the addresses… {{percent}}%',
     rows_one: '1 row',
     rows_other: '{{count, number}} rows',
     found_one: 'Found 1 building',
@@ -43,6 +43,8 @@ export const planningStrings = {
     unreadSheets_one: 'Only one sheet is read. Left out: {{names}}.',
     unreadSheets_other: 'Only one sheet is read. {{count}} are left out: {{names}}.',
     guessedSpelling: 'If “{{name}}” is misspelled, save the file as CSV UTF-8 and choose it again.',
+    unconfirmedTown:
+      'The nearest town is {{name}}. If that is wrong, latitude and longitude are swapped.',
     assumed_one: '1 row has no door count, so it counts as one door.',
     assumed_other: '{{count, number}} rows have no door count, so each counts as one door.',
     existing_one: "1 building is already in the campaign and won't be added again.",
@@ -74,7 +76,7 @@ export const planningStrings = {
   splits: {
     noBuildingsMessage: 'Import an address file, then split its buildings into teams.',
     mapLabel: "Map of the teams' territories. The list has each team's share.",
-    computing: 'Drawing the territories…',
+    computing: 'Drawing the territories… {{percent}}%',
     teamCount: 'Number of teams',
     capacity: { allTeams: 'People per team', newTeams: 'People per new team' },
     meetAt: { allTeams: 'Teams first meet', newTeams: 'New teams first meet' },

@@ -9,6 +9,7 @@ import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useCampaign } from '../../hooks/campaigns/useCampaigns';
+import { useJobProgress } from '../../hooks/planning/useJobProgress';
 import { useSplit } from '../../hooks/planning/useSplit';
 import { useTeams } from '../../hooks/teams/useTeams';
 import type { ScreenProps } from '../../navigation/stack';
@@ -19,7 +20,8 @@ export function SplitTeamsScreen({ navigation, route }: ScreenProps<'SplitTeams'
   const { t } = useTranslation();
   const campaignQuery = useCampaign(campaignId);
   const teamsQuery = useTeams(campaignId);
-  const split = useSplit(campaignId);
+  const progress = useJobProgress();
+  const split = useSplit(campaignId, progress);
   const skeleton = <Skeleton blockHeights={[330]} rowCount={4} />;
 
   function renderStep(campaign: Campaign): ReactElement {
@@ -51,6 +53,7 @@ export function SplitTeamsScreen({ navigation, route }: ScreenProps<'SplitTeams'
           <SplitForm
             campaign={campaign}
             existingTeamCount={teams.length}
+            progress={progress}
             isSubmitting={split.isPending}
             onSubmit={split.mutate}
           />

@@ -12,6 +12,7 @@ export type SplitTeam = Schemas['SplitTeam'];
 export type Results = Schemas['Results'];
 
 export interface ImportRequest extends Omit<Upload, 'fields'> {
+  jobId: string;
   dryRun: boolean;
   /** Without it, the server recognizes the columns. */
   columnMapping?: ColumnMapping;
@@ -22,10 +23,11 @@ const SPLIT_TIMEOUT_MS = 2 * 60_000;
 export function importBuildings(
   http: HttpClient,
   campaignId: string,
-  { dryRun, columnMapping, ...upload }: ImportRequest,
+  { jobId, dryRun, columnMapping, ...upload }: ImportRequest,
 ): Promise<ImportResult> {
   const fields = { dryRun: String(dryRun), columnMapping: JSON.stringify(columnMapping ?? {}) };
-  return postFile(http, `/campaigns/${campaignId}/building-imports`, { ...upload, fields });
+  const path = `/campaigns/${campaignId}/building-imports?jobId=${jobId}`;
+  return postFile(http, path, { ...upload, fields });
 }
 
 function isColumnsErrorBody(body: Schemas['ErrorBody']): body is Schemas['ColumnsErrorBody'] {
@@ -41,9 +43,10 @@ export async function splitCampaign(
   http: HttpClient,
   campaignId: string,
   body: SplitRequest,
+  jobId: string,
   signal?: AbortSignal,
 ): Promise<SplitResult> {
-  const path = `/campaigns/${campaignId}/team-splits`;
+  const path = `/campaigns/${campaignId}/team-splits?jobId=${jobId}`;
   return (await http.post(path, body, { signal, timeout: SPLIT_TIMEOUT_MS })).data;
 }
 

@@ -4,13 +4,14 @@ import json
 import re
 from collections import Counter
 from collections.abc import Iterator
+from itertools import islice
 from typing import Any
 
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
 from stoopside.imports.errors import AddressFileError
-from stoopside.imports.limits import MAX_COLUMN_COUNT, check_row_count
+from stoopside.imports.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT, check_row_count
 from stoopside.imports.tables import Row, Table, format_cell
 
 GEOMETRY_COLUMN = "Map shape"
@@ -20,12 +21,12 @@ GEOMETRY_ERRORS = (AttributeError, LookupError, OverflowError, ShapelyError, Typ
 
 
 def read_geojson(text: str) -> Table:
-    rows = []
-    for row_number, feature in enumerate(_read_features(text), 1):
-        check_row_count(row_number)
-        rows.append(Row(row_number, _read_cells(feature)))
-    name_counts = Counter(name for row in rows for name in row.cells)
-    return Table([name for name, _ in name_counts.most_common(MAX_COLUMN_COUNT)], iter(rows))
+    features = list(islice(_read_features(text), MAX_ROW_COUNT + 1))
+    check_row_count(len(features))
+    name_counts = Counter(name for feature in features for name in _get_properties(feature))
+    names = [_format_text(name) for name, _ in name_counts.most_common(MAX_COLUMN_COUNT)]
+    rows = (Row(number, _read_cells(feature)) for number, feature in enumerate(features, 1))
+    return Table([*names, GEOMETRY_COLUMN], rows, estimated_length=len(features))
 
 
 def _read_features(text: str) -> Iterator[dict[str, Any]]:
@@ -55,12 +56,18 @@ def _read_documents(text: str) -> Iterator[object]:
         yield document
 
 
-def _read_cells(feature: dict[str, Any]) -> dict[str, str]:
+def _get_properties(feature: dict[str, Any]) -> dict[str, Any]:
     properties = feature.get("properties")
-    properties = properties if isinstance(properties, dict) else {}
+    if not isinstance(properties, dict):
+        return {}
     # Some OpenStreetMap converters nest the tags.
-    if isinstance(properties.get("tags"), dict):
-        properties |= properties.pop("tags")
+    if isinstance(tags := properties.get("tags"), dict):
+        return {name: value for name, value in properties.items() if name != "tags"} | tags
+    return properties
+
+
+def _read_cells(feature: dict[str, Any]) -> dict[str, str]:
+    properties = _get_properties(feature)
     cells = {_format_text(name): _format_text(value) for name, value in properties.items()}
     return cells | {GEOMETRY_COLUMN: _format_position(feature.get("geometry"))}
 

@@ -58,6 +58,7 @@ def read_workbook(content: bytes) -> Table:
         table.column_names,
         # A sheet's cells cannot shift, so one beyond the header is only a note.
         (Row(row.number, row.cells) for row in table.rows),
+        estimated_length=max(1, row_count),
         unread_sheet_names=[name for name, rows in samples.items() if rows and name != title],
     )
 
