@@ -79,7 +79,7 @@ test('ImportBuildings and SplitTeams, from a file to teams', async ({ openPhone,
   const releaseResponse = await holdResponse(phone.page, /team-splits/);
   await phone.pressButton('Create 8 teams');
   await expect(phone.getText('Drawing the territories… 87%')).toBeVisible();
-  await phone.captureScreen('SplitTeams-progress');
+  await phone.saveScreenshot('loading', 'SplitTeams-progress');
   releaseResponse();
   await expect(phone.getButton('Open the campaign')).toBeVisible();
   await phone.captureScreen('SplitTeams-done');
