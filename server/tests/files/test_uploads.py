@@ -14,6 +14,7 @@ REFUSED_FILES = {
     "gif": (lambda: build_image("GIF"), "unsupported_file"),
     "truncated jpeg": (lambda: build_image("JPEG")[:800], "unsupported_file"),
     "truncated heic": (lambda: build_image("HEIF")[:-20], "unsupported_file"),
+    "thin image": (lambda: build_image(size=(5000, 1)), "unsupported_file"),
     "large image": (lambda: build_image().ljust(20 * MEGABYTE + 1), "file_too_large"),
     "large pdf": (lambda: PDF_CONTENT.ljust(50 * MEGABYTE + 1), "file_too_large"),
     "many pixels": (lambda: build_image(size=(9000, 9000), mode="1"), "too_many_pixels"),
@@ -40,6 +41,18 @@ async def test_rotated_photo_is_turned_upright(organizer, image_format):
     content = build_image(image_format, exif=exif.tobytes())
 
     assert (await upload_and_download_image(organizer, content)).size == (200, 300)
+
+
+async def test_photo_with_a_damaged_exif_tag_is_turned_upright(organizer):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "text"
+    # Artist becomes XResolution, whose value must be a number.
+    damaged_exif = exif.tobytes().replace(b"\x01\x3b", b"\x01\x1a")
+
+    image = await upload_and_download_image(organizer, build_image("JPEG", exif=damaged_exif))
+
+    assert image.size == (200, 300)
 
 
 async def test_metadata_is_stripped(organizer):
