@@ -42,8 +42,7 @@ class Mailer:
         message = EmailMessage()
         message["From"] = self._settings.mail_from
         message["To"] = recipient
-        # A header cannot contain line breaks, and a subject can come from a user's title.
-        message["Subject"] = " ".join(subject.split())
+        message["Subject"] = _sanitize_header(subject)
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self._settings.public_url.host)
         message.set_content(templates.get_template(f"{template_name}.txt").render(context))
@@ -88,6 +87,11 @@ class Mailer:
             _log_failure(message, error)
             return False
         return True
+
+
+def _sanitize_header(text: str) -> str:
+    """Remove line breaks, and break up "=?": it starts an encoded word, which can hold one."""
+    return " ".join(text.split()).replace("=?", "= ?")
 
 
 def _log_failure(message: EmailMessage, error: Exception) -> None:

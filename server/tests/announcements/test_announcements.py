@@ -1,3 +1,5 @@
+from stoopside.announcements.service import ANNOUNCEMENT_LIMIT
+
 RAIN = {"text": "Rain: we start at 11"}
 
 
@@ -32,3 +34,19 @@ async def test_lead_cannot_announce_to_another_team(lead, create_team):
     team = await create_team()
 
     assert (await lead.post(f"/teams/{team['id']}/announcements", json=RAIN)).status_code == 403
+
+
+async def test_team_name_cannot_add_a_mail_header(organizer, lead, team, mail_sink):
+    await organizer.patch(f"/teams/{team['id']}", json={"name": "=?utf-8?q?A=0AReply-To:_b?="})
+
+    await lead.post(f"/teams/{team['id']}/announcements", json=RAIN)
+
+    assert "Reply-To" in mail_sink.mails[0].subject
+
+
+async def test_announcement_above_the_rate_limit_returns_429(organizer, campaign):
+    path = f"/campaigns/{campaign['id']}/announcements"
+    for _ in range(ANNOUNCEMENT_LIMIT.max_request_count):
+        await organizer.create_record(path, RAIN)
+
+    assert (await organizer.post(path, json=RAIN)).status_code == 429
