@@ -13,6 +13,7 @@ from stoopside.comments.models import Comment
 from stoopside.door_logs.models import DoorLog
 from stoopside.events.models import Event, Rsvp
 from stoopside.moderation.models import Block, CommentReport
+from stoopside.notifications.inbox import match_inbox
 from stoopside.notifications.models import InboxEntry, Notification
 from stoopside.orm import get_current_time, get_record
 from stoopside.petitions.models import Petition, Signature
@@ -93,9 +94,7 @@ def _select_sections(user_id: UUID) -> dict[str, Select[*tuple[Any, ...]]]:
             select(*DOOR_LOG_COLUMNS).join_from(DoorLog, Building).where(DoorLog.user_id == user_id)
         ),
         "notifications": (
-            select(*Notification.__table__.columns, InboxEntry.is_read)
-            .join_from(InboxEntry, Notification)
-            .where(InboxEntry.user_id == user_id)
+            select(*Notification.__table__.columns, InboxEntry.is_read).where(match_inbox(user_id))
         ),
     }
 

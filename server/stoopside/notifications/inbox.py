@@ -16,7 +16,7 @@ async def list_notifications(
 ) -> Page[NotificationRead]:
     return await fetch_page(
         session,
-        select(*Notification.__table__.columns, InboxEntry.is_read).where(_match_inbox(user_id)),
+        select(*Notification.__table__.columns, InboxEntry.is_read).where(match_inbox(user_id)),
         paging,
         order_by=[Notification.created_at, Notification.id],
         descending=True,
@@ -25,7 +25,7 @@ async def list_notifications(
 
 
 async def count_unread_entries(session: AsyncSession, user_id: UUID) -> int:
-    return await count_rows(session, _match_inbox(user_id), ~InboxEntry.is_read)
+    return await count_rows(session, match_inbox(user_id), ~InboxEntry.is_read)
 
 
 async def mark_entry_read(session: AsyncSession, user_id: UUID, notification_id: UUID) -> None:
@@ -45,7 +45,7 @@ async def mark_all_entries_read(session: AsyncSession, user_id: UUID) -> None:
     )
 
 
-def _match_inbox(user_id: UUID) -> ColumnElement[bool]:
+def match_inbox(user_id: UUID) -> ColumnElement[bool]:
     """The notification of a post quotes it, so deleting the post hides the notification too."""
     # With EXISTS under OR, PostgreSQL would read the id of every post for each request.
     post_id = select(Post.id).where(Post.id == Notification.subject_id).scalar_subquery()

@@ -16,3 +16,9 @@ async def test_export_has_the_content_of_the_records(member, building, activity)
 
 async def test_export_has_no_email_of_another_user(organizer, member, activity):
     assert organizer.email not in (await member.get("/me/export")).text
+
+
+async def test_export_does_not_quote_a_deleted_post(organizer, member, activity):
+    await organizer.delete(f"/posts/{activity.post['id']}")
+
+    assert activity.post["title"] not in (await member.get("/me/export")).text
