@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from sqlalchemy import select
 
 from stoopside.orm import Base
@@ -15,12 +16,17 @@ async def dump_database(session_factory):
         return " ".join(str(value) for result in results for row in result for value in row)
 
 
-async def test_like_comment_and_going_counts_drop(organizer, member, activity):
+@pytest.mark.parametrize(("field", "expected_count"), [("likeCount", 0), ("commentCount", 1)])
+async def test_post_count_drops(organizer, member, activity, field, expected_count):
     await member.delete("/me")
 
-    post = await get_post(organizer, activity.post)
-    event = await organizer.get_json(f"/events/{activity.event['id']}")
-    assert (post["likeCount"], post["commentCount"], event["goingCount"]) == (0, 1, 0)
+    assert (await get_post(organizer, activity.post))[field] == expected_count
+
+
+async def test_going_count_drops(organizer, member, activity):
+    await member.delete("/me")
+
+    assert (await organizer.get_json(f"/events/{activity.event['id']}"))["goingCount"] == 0
 
 
 async def test_door_totals_are_unchanged(organizer, member, building, activity):

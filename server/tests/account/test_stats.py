@@ -9,10 +9,16 @@ async def test_stats_count_own_doors_rsvps_and_teams(member, lead, building, act
     assert stats == {"doorsKnocked": 4, "upcomingRsvpCount": 1, "teamCount": 1}
 
 
-async def test_rejected_and_removed_logs_are_not_counted(member, building):
+async def test_rejected_log_is_not_counted(member, building):
     await log_doors(member, building, 11)
-    removed_log = await log_doors(member, building, 3)
-    await member.delete(f"/door-logs/{removed_log['id']}")
+
+    assert (await member.get_json("/me/stats"))["doorsKnocked"] == 0
+
+
+async def test_removed_log_is_not_counted(member, building):
+    log = await log_doors(member, building, 3)
+
+    await member.delete(f"/door-logs/{log['id']}")
 
     assert (await member.get_json("/me/stats"))["doorsKnocked"] == 0
 

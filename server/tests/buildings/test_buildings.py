@@ -1,5 +1,6 @@
 import pytest
 
+from stoopside.buildings import service
 from stoopside.buildings.service import extract_house_number
 from tests.support.campaigns import TEAM_FIELDS, get_totals, log_doors
 
@@ -55,6 +56,15 @@ async def test_door_count_cannot_fall_below_doors_knocked(organizer, building):
     response = await patch_building(organizer, building, doorCount=3)
 
     assert list(response.json()["fieldErrors"]) == ["doorCount"]
+
+
+async def test_building_above_the_campaigns_limit_is_refused(organizer, building, monkeypatch):
+    monkeypatch.setattr(service, "MAX_BUILDINGS_PER_CAMPAIGN", 1)
+    path = f"/campaigns/{building['campaignId']}/buildings"
+
+    response = await organizer.post(path, json=building | {"address": "7 West 120 Street"})
+
+    assert (response.status_code, response.json()["code"]) == (409, "too_many_buildings")
 
 
 async def test_duplicate_address_is_refused(organizer, building, create_building):

@@ -4,18 +4,10 @@ import io
 
 import pytest
 
+from tests.support.actions import create_petition
 from tests.support.campaigns import log_doors
+from tests.support.feed import create_event
 from tests.support.planning import import_file, list_records
-
-EVENT_FIELDS = {
-    "title": "Rally",
-    "description": "Bring a sign.",
-    "startsAt": "2090-01-05T15:00:00Z",
-    "endsAt": "2090-01-05T17:00:00Z",
-    "placeName": "Marcus Garvey Park",
-    "lat": 40.8,
-    "lng": -73.94,
-}
 
 
 @pytest.fixture
@@ -25,13 +17,12 @@ def buildings_path(campaign):
 
 @pytest.fixture
 async def event_path(organizer):
-    return f"/events/{(await organizer.create_record('/events', EVENT_FIELDS))['id']}"
+    return f"/events/{(await create_event(organizer))['id']}"
 
 
 @pytest.fixture
 async def petition_path(organizer):
-    fields = {"title": "Keep the heat on", "body": "Pass the bill.", "goal": 100}
-    return f"/petitions/{(await organizer.create_record('/petitions', fields))['id']}"
+    return f"/petitions/{(await create_petition(organizer))['id']}"
 
 
 async def download_rows(account, path, **params):
@@ -90,7 +81,13 @@ async def test_signer_name_stays_text(organizer, create_account, petition_path, 
     assert row["name"] == cell
 
 
-async def test_exports_return_403_for_a_lead(lead, buildings_path, event_path, petition_path):
-    paths = [buildings_path, f"{event_path}/attendees.csv", f"{petition_path}/signers.csv"]
+async def test_lead_cannot_export_the_whole_campaign(lead, buildings_path):
+    assert (await lead.get(buildings_path)).status_code == 403
 
-    assert [(await lead.get(path)).status_code for path in paths] == [403, 403, 403]
+
+async def test_lead_cannot_export_attendees(lead, event_path):
+    assert (await lead.get(f"{event_path}/attendees.csv")).status_code == 403
+
+
+async def test_lead_cannot_export_signers(lead, petition_path):
+    assert (await lead.get(f"{petition_path}/signers.csv")).status_code == 403

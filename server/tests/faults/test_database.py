@@ -36,7 +36,7 @@ async def test_health_returns_503_without_the_database(settings):
         ("SELECT 1 / 0", "internal_error"),
     ],
 )
-async def test_outage_conflict_and_defect_are_told_apart(
+async def test_outage_conflict_and_defect_have_distinct_codes(
     settings, session_factory, statement, expected_code
 ):
     app = create_app(settings)

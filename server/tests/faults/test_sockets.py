@@ -27,7 +27,7 @@ async def stalled_socket(app, open_socket, volunteer, campaign):
     transport.abort()
 
 
-async def test_stalled_subscriber_does_not_hold_up_another(
+async def test_stalled_subscriber_does_not_block_another(
     open_socket, stalled_socket, member, campaign, building
 ):
     socket = await open_socket(member)

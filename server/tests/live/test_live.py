@@ -87,7 +87,7 @@ async def test_volunteer_gets_no_totals_of_a_draft(open_socket, volunteer, creat
 
 
 @pytest.fixture
-async def hidden_socket(open_socket, volunteer, campaign, building, set_campaign_status):
+async def draft_subscriber(open_socket, volunteer, campaign, building, set_campaign_status):
     """A volunteer's socket, subscribed to a campaign that has since gone back to draft."""
     socket = await open_socket(volunteer)
     await socket.subscribe_to(campaign)
@@ -97,7 +97,7 @@ async def hidden_socket(open_socket, volunteer, campaign, building, set_campaign
 
 
 async def test_campaign_back_in_draft_is_broadcast_to_organizers_only(
-    open_socket, hidden_socket, organizer, campaign, building
+    open_socket, draft_subscriber, organizer, campaign, building
 ):
     organizer_socket = await open_socket(organizer)
     await organizer_socket.subscribe_to(campaign)
@@ -105,25 +105,25 @@ async def test_campaign_back_in_draft_is_broadcast_to_organizers_only(
     await organizer.patch(f"/buildings/{building['id']}", json={"streetName": "Lenox Avenue"})
 
     await organizer_socket.receive_building(building)
-    await hidden_socket.send_frame(type="ping")
-    assert await hidden_socket.receive_frame() == {"type": "pong"}
+    await draft_subscriber.send_frame(type="ping")
+    assert await draft_subscriber.receive_frame() == {"type": "pong"}
 
 
-async def test_reopened_draft_asks_for_a_refetch(hidden_socket, campaign, set_campaign_status):
+async def test_reopened_draft_asks_for_a_refetch(draft_subscriber, campaign, set_campaign_status):
     await set_campaign_status("open")
 
-    frame = await hidden_socket.receive_frame()
+    frame = await draft_subscriber.receive_frame()
     assert frame == {"type": "invalidate", "campaignId": campaign["id"]}
 
 
 async def test_totals_resume_when_a_draft_is_reopened(
-    hidden_socket, organizer, building, set_campaign_status
+    draft_subscriber, organizer, building, set_campaign_status
 ):
     await set_campaign_status("open")
 
     await log_doors(organizer, building, 5)
 
-    assert (await hidden_socket.receive_building(building))["doorsKnocked"] == 5
+    assert (await draft_subscriber.receive_building(building))["doorsKnocked"] == 5
 
 
 async def test_subscription_before_authentication_closes_the_socket(open_socket):

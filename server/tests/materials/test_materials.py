@@ -1,8 +1,6 @@
 import pytest
 
-from tests.support.files import upload_file
-
-PDF_CONTENT = b"%PDF-1.4\n%%EOF\n"
+from tests.support.files import PDF_CONTENT, upload_file
 
 
 async def create_material(organizer, campaign):
@@ -28,7 +26,7 @@ async def test_kind_follows_a_replaced_file(organizer, campaign):
 
 
 @pytest.mark.parametrize("path_template", ["/materials/{id}", "/campaigns/{campaignId}"])
-async def test_file_goes_with_its_record(organizer, campaign, path_template):
+async def test_file_is_deleted_with_its_record(organizer, campaign, path_template):
     material = await create_material(organizer, campaign)
 
     await organizer.delete(path_template.format(**material))

@@ -89,14 +89,13 @@ async def test_organizer_deletes_a_signed_petition(volunteer, organizer, petitio
     assert (await volunteer.get(path)).status_code == 404
 
 
-async def test_volunteer_cannot_write_petitions(volunteer, path):
-    responses = [
-        await volunteer.post("/petitions", json=PETITION_FIELDS),
-        await volunteer.patch(path, json={"goal": 1}),
-        await volunteer.delete(path),
-    ]
+@pytest.mark.parametrize(
+    ("method", "suffix"), [("POST", ""), ("PATCH", "/{id}"), ("DELETE", "/{id}")]
+)
+async def test_volunteer_cannot_write_petitions(volunteer, petition, method, suffix):
+    path = "/petitions" + suffix.format_map(petition)
 
-    assert [response.status_code for response in responses] == [403, 403, 403]
+    assert (await volunteer.request(method, path, json=PETITION_FIELDS)).status_code == 403
 
 
 @pytest.mark.parametrize(

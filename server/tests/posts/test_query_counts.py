@@ -7,6 +7,7 @@ from sqlalchemy import insert
 from stoopside.comments.models import Comment
 from stoopside.events.models import Event
 from stoopside.orm import get_current_time
+from stoopside.pagination import MAX_PAGE_SIZE
 from stoopside.posts.models import Post
 from tests.support.feed import create_post
 from tests.support.statements import record_statements
@@ -46,3 +47,10 @@ async def test_page_costs_the_same_queries_at_10_and_10000_rows(
     await insert_rows(session_factory, model, build_row(model, post), 9990)
 
     assert await count_queries(session_factory, organizer, path.format_map(post)) == small_count > 0
+
+
+async def test_limit_above_the_maximum_gives_a_shorter_page(organizer, session_factory):
+    row = build_row(Post, await create_post(organizer))
+    await insert_rows(session_factory, Post, row, MAX_PAGE_SIZE)
+
+    assert len(await organizer.list_items("/posts", limit=10**6)) == MAX_PAGE_SIZE

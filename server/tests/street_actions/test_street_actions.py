@@ -57,14 +57,13 @@ async def test_deleted_action_is_not_found(organizer, path):
     assert (await organizer.get(path)).status_code == 404
 
 
-async def test_volunteer_cannot_write_street_actions(volunteer, path):
-    responses = [
-        await volunteer.post("/street-actions", json=STREET_ACTION_FIELDS),
-        await volunteer.patch(path, json={"title": "Mine"}),
-        await volunteer.delete(path),
-    ]
+@pytest.mark.parametrize(
+    ("method", "suffix"), [("POST", ""), ("PATCH", "/{id}"), ("DELETE", "/{id}")]
+)
+async def test_volunteer_cannot_write_street_actions(organizer, volunteer, method, suffix):
+    path = "/street-actions" + suffix.format_map(await create_street_action(organizer))
 
-    assert [response.status_code for response in responses] == [403, 403, 403]
+    assert (await volunteer.request(method, path, json=STREET_ACTION_FIELDS)).status_code == 403
 
 
 @pytest.mark.parametrize("fields", [{"lat": 91}, {"meetPlace": ""}, {"startsAt": None}])

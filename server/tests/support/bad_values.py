@@ -24,14 +24,28 @@ RAW_JSON = {
     "<overflowing float>": "1e999",
 }
 WRONG_TYPES = [None, True, "", "text", 1, 1.5, [], [[]], [None], {}, {"id": {}}, UNKNOWN_ID]
-BAD_NUMBERS = [0, -1, 20_000, 10**8, 2**31, 2**63, -(10**30), 10**400, 1e308, 5e-324]
-BAD_NUMBERS += [float("nan"), float("inf"), "NaN", "1e999"]
-BAD_TEXTS = ["\x00", "a\x00b", "\ud800", "a\udfffb", " ", "%", "\\", "'; --", "a\r\nBcc: b", "²٣"]
-BAD_TEXTS += ["{{ 1 / 0 }}{0}%s", "../../.env", "9" * 120, "\ufdfa" * 120, "x" * 30_000]
+HUGE_NUMBERS = [2**31, 2**63, -(10**30), 10**400, 1e308, "<long integer>"]
+NON_FINITE_NUMBERS = [float("nan"), float("inf"), "NaN", "1e999", "<overflowing float>"]
+EDGE_NUMBERS = [0, -1, 20_000, 10**8, 5e-324]
+NUL_TEXTS = ["a\x00b", "\x00"]
+LONE_SURROGATES = ["a\udfffb", "\ud800"]
+DEEP_NESTING = ["<deep array>", "<deep object>"]
+BAD_TEXTS = [" ", "%", "\\", "'; --", "a\r\nBcc: b", "²٣", "{{ 1 / 0 }}{0}%s", "../../.env"]
+BAD_TEXTS += ["9" * 120, "\ufdfa" * 120, "x" * 30_000]
+BAD_TEXTS += ["=?utf-8?q?=0A?=@example.org", "=?x?b?=?=@example.org", "ü@bücher.example.org"]
 BAD_TIMES = ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59", "1970-01-01T00:00:00+23:59"]
 BAD_TIMES += ["2200-12-31T23:59:59-23:59", "2030-02-30", "0001-01-01", "2030-01-01T00:00:00"]
-BAD_TEXTS += ["=?utf-8?q?=0A?=@example.org", "=?x?b?=?=@example.org", "ü@bücher.example.org"]
-BAD_VALUE_GROUPS = [WRONG_TYPES, BAD_NUMBERS, BAD_TEXTS, BAD_TIMES, list(RAW_JSON)]
+BAD_VALUE_GROUPS = [
+    WRONG_TYPES,
+    HUGE_NUMBERS,
+    NON_FINITE_NUMBERS,
+    EDGE_NUMBERS,
+    NUL_TEXTS,
+    LONE_SURROGATES,
+    DEEP_NESTING,
+    BAD_TEXTS,
+    BAD_TIMES,
+]
 
 CURSOR_TIME = "2030-01-01T00:00:00Z"
 # The values of each kind of cursor that a list issues.

@@ -3,7 +3,8 @@ from collections import Counter
 
 import pytest
 
-from tests.support.campaigns import log_doors
+from stoopside.teams import service
+from tests.support.campaigns import TEAM_FIELDS, log_doors
 
 
 def join_team(account, team):
@@ -107,3 +108,11 @@ async def test_deleting_a_team_unassigns_its_buildings_and_keeps_their_doors(
 
     current = await organizer.get_json(f"/buildings/{building['id']}")
     assert (current["teamId"], current["doorsKnocked"]) == (None, 4)
+
+
+async def test_team_above_the_campaigns_limit_is_refused(organizer, campaign, team, monkeypatch):
+    monkeypatch.setattr(service, "MAX_TEAMS_PER_CAMPAIGN", 1)
+
+    response = await organizer.post(f"/campaigns/{campaign['id']}/teams", json=TEAM_FIELDS)
+
+    assert (response.status_code, response.json()["code"]) == (409, "too_many_teams")
