@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, within } from '@testing-library/react-native';
 import { createBuilding, createCanvass, openMyTeam, submitLog } from '../support/campaigns';
 import { launchApp, restartApp } from '../support/phone';
 
@@ -73,4 +73,16 @@ it('opens a building from the map of the walk', async () => {
   fireEvent.press(await phone.findByLabelText('146 West 120 Street, To do'));
 
   expect(await phone.findByRole('heading', { name: '146 West 120 Street' })).toBeOnTheScreen();
+});
+
+it('highlights the next building on the map of the walk', async () => {
+  const { member, building } = await createCanvass();
+  await submitLog(member, building, 10);
+  const phone = await launchApp(member);
+  await openMyTeam(phone);
+
+  await phone.pressButton('Map of the walk');
+
+  const map = within(await phone.findByLabelText(/^Map of the buildings/));
+  expect(map.getByLabelText('Next: 146 West 120 Street')).toBeOnTheScreen();
 });

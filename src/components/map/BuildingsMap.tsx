@@ -4,24 +4,35 @@ import { useWindowDimensions } from 'react-native';
 import type { MapMarker } from '../../device/componentProps';
 import { useClusterIndex } from '../../hooks/buildings/useClusterIndex';
 import type { Building } from '../../services/api/buildings';
-import { CLUSTER_SIZE, type PointGroup, SINGLE_POINT_SIZE } from '../../utils/clustering';
+import {
+  CLUSTER_SIZE,
+  MAX_MARKER_COUNT,
+  type PointGroup,
+  SINGLE_POINT_SIZE,
+} from '../../utils/clustering';
 import { type Bounds, getBounds } from '../../utils/geo';
 import { StatusMark } from '../ui/StatusMark';
 import { ClusterMark } from './ClusterMark';
 import { MapFrame, type MapFrameProps } from './MapFrame';
 
 const CLUSTER_FOCUS_SPAN_DEGREES = 0.001;
+/** On a wider map, unclustered neighbours would cover each other at their full size. */
+const MAX_FULL_SIZE_SPAN_DEGREES = 0.003;
+const REDUCED_POINT_SIZE = 10;
 
 type MappedBuilding = Pick<Building, 'lat' | 'lng' | 'address' | 'status'>;
 
 interface Props<Item> extends Omit<MapFrameProps, 'label' | 'onLayout' | 'onVisibleBoundsChange'> {
   buildings: Item[];
+  /** False marks every building at any zoom, up to the limit on markers. */
+  isClustered?: boolean;
   onBuildingPress?: (building: Item) => void;
 }
 
 /** Buildings as status marks, clustered when zoomed out. A tap on a cluster zooms into it. */
 export function BuildingsMap<Item extends MappedBuilding>({
   buildings,
+  isClustered = true,
   onBuildingPress,
   bounds,
   markers = [],
@@ -32,10 +43,16 @@ export function BuildingsMap<Item extends MappedBuilding>({
   const [focusBounds, setFocusBounds] = useState<Bounds | null>(null);
   const [visibleBounds, setVisibleBounds] = useState(bounds);
   const index = useClusterIndex(buildings);
-  const groups = useMemo(
+  const clusteredGroups = useMemo(
     () => index.getGroups(visibleBounds, mapWidth),
     [index, visibleBounds, mapWidth],
   );
+  const marksEveryBuilding = !isClustered && buildings.length <= MAX_MARKER_COUNT;
+  const groups = marksEveryBuilding
+    ? buildings.map(({ lat, lng }, i) => ({ point: { lat, lng }, pointIndexes: [i] }))
+    : clusteredGroups;
+  const isZoomedOut = visibleBounds.east - visibleBounds.west > MAX_FULL_SIZE_SPAN_DEGREES;
+  const pointSize = marksEveryBuilding && isZoomedOut ? REDUCED_POINT_SIZE : SINGLE_POINT_SIZE;
 
   function buildMarker({ point, pointIndexes }: PointGroup): MapMarker {
     const id = `${pointIndexes[0]}:${pointIndexes.length}`;
@@ -46,9 +63,9 @@ export function BuildingsMap<Item extends MappedBuilding>({
         id,
         point,
         label: `${building.address}, ${t(`buildings.status.${building.status}`)}`,
-        view: <StatusMark status={building.status} size={SINGLE_POINT_SIZE} />,
-        viewKey: building.status,
-        size: SINGLE_POINT_SIZE,
+        view: <StatusMark status={building.status} size={pointSize} />,
+        viewKey: `${building.status}:${pointSize}`,
+        size: pointSize,
         onPress: () => onBuildingPress?.(building),
       };
     }
