@@ -55,6 +55,15 @@ it('check 8: an over-count is refused with "exceeds doors in building"', async (
   expect(await getCampaignTotal(organizer, campaign)).toBe(8);
 });
 
+it('asks before going back discards counted doors', async () => {
+  const { phone } = await launchAtBuilding();
+  await phone.pressButton('Increase Answered');
+
+  await phone.pressButton('Back');
+
+  expect(await phone.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('warns before an over-count is logged', async () => {
   const { phone } = await launchAtBuilding();
 

@@ -18,19 +18,20 @@ import { useCampaign } from '../hooks/campaigns/useCampaigns';
 import { useTeamAccess } from '../hooks/teams/useTeamAccess';
 import type { ScreenProps } from '../navigation/stack';
 import type { Building } from '../services/api/buildings';
+import type { Campaign } from '../services/api/campaigns';
 
 export function BuildingLogScreen({ navigation, route }: ScreenProps<'BuildingLog'>): ReactElement {
   const { campaignId, teamId, buildingId } = route.params;
   const { t } = useTranslation();
-  const campaign = useCampaign(campaignId).data;
+  const campaignQuery = useCampaign(campaignId);
   // The team's list is always cached. The campaign's is for a building that is not, or no longer, on it.
-  const teamQuery = useTeamBuildings(teamId ?? undefined);
-  const isOnTeamList = Boolean(teamQuery.data?.some(({ id }) => id === buildingId));
-  const campaignQuery = useCampaignBuildings(campaignId, !isOnTeamList);
-  const query = isOnTeamList ? teamQuery : campaignQuery;
+  const teamBuildingsQuery = useTeamBuildings(teamId ?? undefined);
+  const isOnTeamList = Boolean(teamBuildingsQuery.data?.some(({ id }) => id === buildingId));
+  const campaignBuildingsQuery = useCampaignBuildings(campaignId, !isOnTeamList);
+  const query = isOnTeamList ? teamBuildingsQuery : campaignBuildingsQuery;
   const building = query.data?.find(({ id }) => id === buildingId);
-  const access = useTeamAccess(campaign, building?.teamId ?? null);
-  const isOpen = campaign?.status === 'open';
+  const access = useTeamAccess(campaignQuery.data, building?.teamId ?? null);
+  const skeleton = <Skeleton blockHeights={[44, 100, 170]} />;
 
   function showBuilding({ id, address }: Building): void {
     navigation.setParams({ buildingId: id });
@@ -38,7 +39,8 @@ export function BuildingLogScreen({ navigation, route }: ScreenProps<'BuildingLo
     AccessibilityInfo.announceForAccessibility(address);
   }
 
-  function renderBuilding(): ReactElement {
+  function renderBuilding(campaign: Campaign): ReactElement {
+    const isOpen = campaign.status === 'open';
     if (!building) {
       return <GoneState />;
     }
@@ -56,7 +58,7 @@ export function BuildingLogScreen({ navigation, route }: ScreenProps<'BuildingLo
           />
           <BuildingHistory buildingId={buildingId} />
         </ScrollBody>
-        {campaign && isOpen && <CampaignActionBar campaign={campaign} />}
+        {isOpen && <CampaignActionBar campaign={campaign} />}
       </>
     );
   }
@@ -72,8 +74,12 @@ export function BuildingLogScreen({ navigation, route }: ScreenProps<'BuildingLo
       }
       offlineDetail={t('doorLogs.offlineDetail')}
     >
-      <QueryView query={query} skeleton={<Skeleton blockHeights={[44, 100, 170]} />}>
-        {renderBuilding}
+      <QueryView query={query} skeleton={skeleton}>
+        {() => (
+          <QueryView query={campaignQuery} skeleton={skeleton}>
+            {renderBuilding}
+          </QueryView>
+        )}
       </QueryView>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { useLogDoors } from '../../hooks/doorLogs/useLogDoors';
 import { useBuildingHistory } from '../../hooks/doorLogs/useLogHistory';
 import { usePendingDoors } from '../../hooks/doorLogs/useOutboxState';
 import { useIsWalkFinished, useNextBuilding } from '../../hooks/teams/useNextBuilding';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { Building } from '../../services/api/buildings';
 import type { DoorCounts } from '../../services/api/doorLogs';
 import { hasDoorsLeft } from '../../utils/nextBuilding';
@@ -23,6 +24,10 @@ import { DoorCountsInput } from './DoorCountsInput';
 import { LogSavedCard } from './LogSavedCard';
 
 const INITIAL_COUNTS: DoorCounts = { knocked: 1, answered: 0, notHome: 0, refused: 0 };
+
+function hasEdits(counts: DoorCounts): boolean {
+  return JSON.stringify(counts) !== JSON.stringify(INITIAL_COUNTS);
+}
 
 interface Props {
   building: Building;
@@ -42,6 +47,7 @@ export function DoorLogForm({ building, onNext }: Props): ReactElement {
   const pendingCount = pendingDoors.get(building.id) ?? 0;
   const remainingDoors = Math.max(0, building.doorCount - building.doorsKnocked - pendingCount);
   const isTeamFinished = useIsWalkFinished(building.teamId ?? undefined);
+  useUnsavedChangesGuard(hasEdits(counts) && !logDoors.isSuccess);
 
   function submitLog(): void {
     if (!isSubmitted.current) {
