@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import {
   createBuilding,
+  createCampaign,
   createCanvass,
   createTeam,
   getCampaignTotal,
@@ -168,4 +169,27 @@ it('shows a new over-count in Recounts as it arrives', async () => {
   await submitLog(member, building, 12);
 
   expect(await phone.findByText('rejected – recount')).toBeOnTheScreen();
+});
+
+it('opens the logs of a team that the organizer is not in', async () => {
+  const { organizer, member, building } = await createCanvass();
+  await submitLog(member, building, 4);
+  const phone = await launchCampaignTools(organizer, 'Teams', /^Team 1/, /^Buildings and logs/);
+
+  await phone.pressButton('Logs');
+
+  expect(
+    await phone.findByRole('button', { name: /^142 West 120 Street, .*4 doors/ }),
+  ).toBeOnTheScreen();
+});
+
+it('leads from an empty list of buildings to the import', async () => {
+  const organizer = await createOrganizer();
+  await createCampaign(organizer);
+  const phone = await launchCampaignTools(organizer, 'Buildings');
+  await phone.findByText('No buildings yet');
+
+  await phone.pressButton('Import buildings');
+
+  expect(await phone.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });

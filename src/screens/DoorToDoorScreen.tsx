@@ -44,7 +44,7 @@ function CampaignSections({ campaigns }: { campaigns: Campaign[] }): ReactElemen
           title={t('campaigns.emptyTitle')}
           message={t('campaigns.emptyMessage')}
           action={{
-            label: t('campaigns.browseEvents'),
+            label: t('events.browse'),
             onPress: () => navigation.navigate('Tabs', { screen: 'Events' }),
           }}
         />

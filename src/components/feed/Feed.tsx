@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ interface Props {
 
 export function Feed({ query, posts, featuredEvents }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useCurrentTime();
   const refreshControl = usePullToRefresh();
   const openEvents = featuredEvents.filter(event => !isClosedPhase(getEventPhase(event, now)));
@@ -38,6 +40,10 @@ export function Feed({ query, posts, featuredEvents }: Props): ReactElement {
           icon={Newspaper}
           title={t('feed.emptyTitle')}
           message={t('feed.emptyMessage')}
+          action={{
+            label: t('events.browse'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Events' }),
+          }}
         />
       </ScrollBody>
     );

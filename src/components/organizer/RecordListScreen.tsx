@@ -27,6 +27,8 @@ interface Props<Item> {
   /** Shown below the search field. */
   filters?: ReactNode;
   action?: ButtonProps;
+  /** A faster way than `action` to fill an empty list. */
+  emptyAction?: ButtonProps;
 }
 
 /** A searchable list of one kind of record. */
@@ -37,6 +39,7 @@ export function RecordListScreen<Item extends { id: string }>({
   title,
   filters,
   action,
+  emptyAction,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const { search, setSearch, query } = source;
@@ -57,6 +60,7 @@ export function RecordListScreen<Item extends { id: string }>({
           icon={recordIcons[kind]}
           title={t(`records.${kind}.emptyTitle`)}
           message={t(`records.${kind}.emptyMessage`)}
+          action={emptyAction}
         />
       ),
     };

@@ -26,7 +26,7 @@ export function MemberAvatars({ teamId }: { teamId: string }): ReactElement | nu
 }
 
 const useStyles = createStyles(colors => ({
-  stack: { flexDirection: 'row', paddingLeft: spacing.lg },
+  stack: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.sm },
   ring: {
     marginLeft: -10,
     borderWidth: 2,

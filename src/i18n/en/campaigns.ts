@@ -3,7 +3,6 @@ export const campaignStrings = {
     title: 'Campaign',
     emptyTitle: 'No open campaigns',
     emptyMessage: 'When organizers open a campaign, you can sign up here.',
-    browseEvents: 'Browse events',
     open: 'Open campaigns',
     more: 'More campaigns',
     past: 'Your past campaigns',

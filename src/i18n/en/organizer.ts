@@ -65,6 +65,8 @@ export const organizerStrings = {
       capacity: 'Capacity',
       memberCount: '{{memberCount, number}} of {{capacity, number}} members',
       roster: 'Members and leads',
+      canvass: 'Buildings and logs',
+      canvassHint: 'See and correct them as its lead would',
       noLead: 'No lead',
       deleteMessage_zero: 'Its buildings become unassigned. Their logs stay.',
       deleteMessage_one:

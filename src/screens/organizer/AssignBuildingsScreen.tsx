@@ -14,7 +14,10 @@ import { useServerCommand } from '../../hooks/useServerCommand';
 import type { ScreenProps } from '../../navigation/stack';
 import { assignBuildings } from '../../services/api/assignments';
 
-export function AssignBuildingsScreen({ route }: ScreenProps<'AssignBuildings'>): ReactElement {
+export function AssignBuildingsScreen({
+  navigation,
+  route,
+}: ScreenProps<'AssignBuildings'>): ReactElement {
   const { campaignId } = route.params;
   const { t } = useTranslation();
   const askChoice = useChoiceSheet();
@@ -87,6 +90,10 @@ export function AssignBuildingsScreen({ route }: ScreenProps<'AssignBuildings'>)
         isDisabled: selectedIds.size === 0,
         isLoading: isPending,
         onPress: assignSelection,
+      }}
+      emptyAction={{
+        label: t('manageCampaign.import'),
+        onPress: () => navigation.navigate('ImportBuildings', { campaignId }),
       }}
       renderRow={building => (
         <ListRow

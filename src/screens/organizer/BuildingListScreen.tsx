@@ -21,6 +21,10 @@ export function BuildingListScreen({
         label: t('records.building.new'),
         onPress: () => navigation.navigate('BuildingForm', { campaignId }),
       }}
+      emptyAction={{
+        label: t('manageCampaign.import'),
+        onPress: () => navigation.navigate('ImportBuildings', { campaignId }),
+      }}
       renderRow={building => (
         <ListRow
           leading={<StatusMark status={building.status} />}

@@ -82,6 +82,12 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
                 subtitle={t('records.team.memberCount', team)}
                 onPress={() => navigation.navigate('Volunteers', { campaignId, teamId: team.id })}
               />
+              <ListRow
+                icon={recordIcons.building}
+                title={t('records.team.canvass')}
+                subtitle={t('records.team.canvassHint')}
+                onPress={() => navigation.navigate('Team', { teamId: team.id })}
+              />
             </RowGroup>
           )}
           <FormTextField control={control} name="name" label={t('organizer.fields.name')} />

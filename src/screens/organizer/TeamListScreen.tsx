@@ -25,6 +25,10 @@ export function TeamListScreen({ navigation, route }: ScreenProps<'TeamList'>): 
         label: t('records.team.new'),
         onPress: () => navigation.navigate('TeamForm', { campaignId }),
       }}
+      emptyAction={{
+        label: t('manageCampaign.split'),
+        onPress: () => navigation.navigate('SplitTeams', { campaignId }),
+      }}
       renderRow={team => (
         <ListRow
           leading={<TeamAvatar id={team.id} name={team.name} />}
