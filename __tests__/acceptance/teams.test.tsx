@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import {
   createBuilding,
   createCampaign,
@@ -107,6 +109,16 @@ it('filters the street list by a search', async () => {
 
   expect(await phone.findByText('Lenox Avenue')).toBeOnTheScreen();
   expect(phone.queryByText('West 120 Street')).toBeNull();
+});
+
+it('hides the map while the keyboard is open for the street search', async () => {
+  const phone = await launchApp((await createCanvass()).member);
+  await openCampaign(phone);
+  await phone.findByRole('button', { name: 'Open the full-screen map' });
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400 } }));
+
+  expect(phone.queryByRole('button', { name: 'Open the full-screen map' })).toBeNull();
 });
 
 it("updates a street's total live", async () => {

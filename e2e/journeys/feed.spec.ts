@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures';
+import { DEMO_EMAILS, test } from '../support/fixtures';
 
 const ORGANIZER = { email: 'rosa@example.org', displayName: 'Rosa Medina', role: 'organizer' };
 const POST_COUNT = 45;
@@ -36,4 +36,20 @@ test('scrolling shows every post once while another is published', async ({
 
   await expect.poll(scrollAndCountTitles, { intervals: [150], timeout: 60_000 }).toBe(POST_COUNT);
   expect(repeatCount).toBe(0);
+});
+
+test.describe('with the demo seed', () => {
+  test.use({ isSeeded: true });
+
+  test('a press on the open tab scrolls the feed to its top', async ({ openPhone }) => {
+    const phone = await openPhone(DEMO_EMAILS.volunteer);
+    const firstHeading = phone.getText('Featured events');
+    await firstHeading.hover();
+    await phone.page.mouse.wheel(0, 900);
+    await expect(firstHeading).not.toBeInViewport();
+
+    await phone.pressTab('For You');
+
+    await expect(firstHeading).toBeInViewport();
+  });
 });

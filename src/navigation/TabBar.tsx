@@ -12,6 +12,7 @@ import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { radii, spacing } from '../constants/theme';
 import { createStyles, useTheme } from '../contexts/ThemeContext';
+import type { TabParams } from './stack';
 
 /** In the order of the navigator's screens. */
 const TABS = [
@@ -30,6 +31,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const { colors } = useTheme();
 
+  function openTab(name: keyof TabParams, index: number): void {
+    // A list in the open tab listens for this event, and scrolls to its top.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes[index]?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
+
   return (
     <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {TABS.map(({ name, Icon }, index) => {
@@ -42,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             label={t(`tabs.${name}`)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab(name, index)}
             style={[styles.tab, isRaised && styles.raisedTab]}
           >
             {isRaised ? (

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStreets } from '../../hooks/campaigns/useStreets';
 import { useTeams } from '../../hooks/teams/useTeams';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import type { Campaign } from '../../services/api/campaigns';
 import type { Street } from '../../services/api/streets';
 import type { Team } from '../../services/api/teams';
@@ -32,6 +33,10 @@ export function CampaignOverview({ campaign }: { campaign: Campaign }): ReactEle
   const [search, setSearch] = useState('');
   const queries = { streets: useStreets(campaign.id), teams: useTeams(campaign.id) };
   const isSearching = segment === 'streets' && search !== '';
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const hasGeometry = campaign.areaPolygon !== null || campaign.doorTotal > 0;
+  // During a search the map is hidden, so that the field and the matches fit above the keyboard.
+  const showsMap = hasGeometry && !isSearching && !isKeyboardOpen;
   const nonEmptyStreets = queries.streets.data?.filter(street => street.doorTotal > 0);
   const allItems: (Street | Team)[] =
     (segment === 'teams' ? queries.teams.data : nonEmptyStreets) ?? [];
@@ -72,8 +77,7 @@ export function CampaignOverview({ campaign }: { campaign: Campaign }): ReactEle
       }
       ListHeaderComponent={
         <Column gap="md">
-          {/* During a search the map is hidden, so that the matches fit above the keyboard. */}
-          {!isSearching && (
+          {showsMap && (
             <Column gap="md">
               <CampaignMapPreview campaignId={campaign.id} areaPolygon={campaign.areaPolygon} />
               <StatusLegend />

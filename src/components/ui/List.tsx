@@ -1,17 +1,23 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type RefObject, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 
-export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+export type ListProps<Item> = FlashListProps<Item> & { ref?: RefObject<FlashListRef<Item> | null> };
 
-/** A virtualized list inside the gutter, with pull to refresh. */
-export function List<Item>(props: ListProps<Item>): ReactElement {
+/** A virtualized list inside the gutter, with pull to refresh. Its tab scrolls it to the top. */
+export function List<Item>({ ref, ...props }: ListProps<Item>): ReactElement {
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
+  useScrollToTop(listRef);
   return (
     <FlashList
+      ref={listRef}
       refreshControl={usePullToRefresh()}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
