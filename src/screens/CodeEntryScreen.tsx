@@ -106,5 +106,5 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.xl },
+  content: { gap: spacing.lg, padding: spacing.xl },
 });

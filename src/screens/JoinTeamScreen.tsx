@@ -8,6 +8,7 @@ import { List } from '../components/ui/List';
 import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
+import { Text } from '../components/ui/Text';
 import { useCampaign } from '../hooks/campaigns/useCampaigns';
 import { useTeams } from '../hooks/teams/useTeams';
 import type { ScreenProps } from '../navigation/stack';
@@ -33,6 +34,11 @@ export function JoinTeamScreen({ navigation, route }: ScreenProps<'JoinTeam'>): 
                   />
                 </RowGroupItem>
               )}
+              ListHeaderComponent={
+                teams.length > 0 ? (
+                  <Text color="textMuted">{t('teams.joinIntro', { name: campaign.name })}</Text>
+                ) : null
+              }
               ListEmptyComponent={NoTeams}
             />
           )

@@ -8,13 +8,17 @@ import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
 import { usePetition } from '../hooks/actions/usePetitions';
 import type { ScreenProps } from '../navigation/stack';
+import { hasErrorCode } from '../services/api/errors';
 
 export function PetitionDetailScreen({ route }: ScreenProps<'PetitionDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = usePetition(route.params.petitionId);
+  const isDeleted = hasErrorCode(query.error, 'not_found');
   const header = (
     <Header title={t('petitions.detailTitle')}>
-      {query.data && <ShareButtons kind="petitions" id={query.data.id} title={query.data.title} />}
+      {query.data && !isDeleted && (
+        <ShareButtons kind="petitions" id={query.data.id} title={query.data.title} />
+      )}
     </Header>
   );
   return (

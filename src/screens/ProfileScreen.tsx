@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { ProfileHeader } from '../components/profile/ProfileHeader';
 import { ProfileLinks } from '../components/profile/ProfileLinks';
 import { ProfileStats } from '../components/profile/ProfileStats';
 import { TabHeader } from '../components/ui/Header';
+import { IconButton } from '../components/ui/IconButton';
 import { NoticeRow } from '../components/ui/NoticeRow';
 import { Screen } from '../components/ui/Screen';
 import { ScrollBody } from '../components/ui/ScrollBody';
@@ -24,7 +26,18 @@ export function ProfileScreen(): ReactElement {
   useRefetchOnFocus(query);
 
   return (
-    <Screen header={<TabHeader title={t('tabs.Profile')} />} savedAt={query.dataUpdatedAt}>
+    <Screen
+      header={
+        <TabHeader title={t('tabs.Profile')}>
+          <IconButton
+            label={t('profile.editTitle')}
+            icon={Pencil}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </TabHeader>
+      }
+      savedAt={query.dataUpdatedAt}
+    >
       <ScrollBody refreshControl={refreshControl}>
         <ProfileHeader />
         <ProfileStats />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BuildingRow } from '../components/buildings/BuildingRow';
 import { DoorProgress } from '../components/campaigns/DoorProgress';
 import { RowGroupItem } from '../components/ui/Card';
@@ -16,6 +17,7 @@ import { sortNaturally } from '../utils/text';
 /** The buildings of one street: the text alternative to the map's markers. */
 export function StreetScreen({ route }: ScreenProps<'Street'>): ReactElement {
   const { campaignId, streetId } = route.params;
+  const { t } = useTranslation();
   const street = useStreets(campaignId).data?.find(({ id }) => id === streetId);
   const query = useBuildingsOfStreet(campaignId, streetId);
   const pendingDoors = usePendingDoors();
@@ -25,7 +27,10 @@ export function StreetScreen({ route }: ScreenProps<'Street'>): ReactElement {
   );
 
   return (
-    <Screen header={<Header title={street?.name} />} savedAt={query.dataUpdatedAt}>
+    <Screen
+      header={<Header title={street?.name ?? t('records.building.street')} />}
+      savedAt={query.dataUpdatedAt}
+    >
       <QueryView query={query} skeleton={<Skeleton blockHeights={[42]} rowCount={10} />}>
         {() => (
           <List

@@ -14,7 +14,7 @@ function NextStepButton({ campaign }: { campaign: Campaign }): ReactElement {
   if (myTeam) {
     return (
       <Button
-        label={t('teams.myTeam', { name: myTeam.name })}
+        label={t('teams.title')}
         onPress={() => navigation.navigate('Team', { teamId: myTeam.id })}
       />
     );

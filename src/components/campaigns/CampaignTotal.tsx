@@ -11,34 +11,40 @@ import { RollingCount } from '../ui/RollingCount';
 import { Text } from '../ui/Text';
 import { describeTotal } from './campaignText';
 
-const looks = {
+const VARIANTS = {
   large: {
-    size: 'display',
-    count: 'text',
-    text: 'textMuted',
-    bar: 'primary',
-    track: 'surfaceMuted',
+    countVariant: 'display',
+    countColor: 'text',
+    textColor: 'textMuted',
+    barColor: 'primary',
+    trackColor: 'surfaceMuted',
   },
   compact: {
-    size: 'subsection',
-    count: 'primary',
-    text: 'textMuted',
-    bar: 'primary',
-    track: 'surfaceMuted',
+    countVariant: 'subsection',
+    countColor: 'primary',
+    textColor: 'textMuted',
+    barColor: 'primary',
+    trackColor: 'surfaceMuted',
   },
-  onHero: { size: 'display', count: 'onBlue', text: 'onBlue', bar: 'lime', track: 'blueTrack' },
+  onHero: {
+    countVariant: 'display',
+    countColor: 'onBlue',
+    textColor: 'onBlue',
+    barColor: 'lime',
+    trackColor: 'blueTrack',
+  },
 } as const;
 
 interface Props {
   campaign: Campaign;
-  variant?: keyof typeof looks;
+  variant?: keyof typeof VARIANTS;
 }
 
 /** The live door count. It is not a live region, so a screen reader does not speak each change. */
 export function CampaignTotal({ campaign, variant = 'large' }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, doorsKnocked, doorTarget } = campaign;
-  const look = looks[variant];
+  const { countVariant, countColor, textColor, barColor, trackColor } = VARIANTS[variant];
   const pendingCount = usePendingDoors().get(id) ?? 0;
   useLiveCampaign(id);
 
@@ -47,14 +53,14 @@ export function CampaignTotal({ campaign, variant = 'large' }: Props): ReactElem
       <Row accessible aria-label={describeTotal(campaign)} gap="xs" wrap style={styles.figures}>
         <RollingCount
           count={doorsKnocked}
-          variant={look.size}
-          color={look.count}
+          variant={countVariant}
+          color={countColor}
           maxFontSizeMultiplier={1.5}
         />
-        <Text variant="excerpt" color={look.text} style={styles.target}>
+        <Text variant="excerpt" color={textColor}>
           {t('campaigns.ofDoors', { count: doorTarget })}
         </Text>
-        <Text variant="label" color={look.count}>
+        <Text variant="label" color={countColor} style={styles.percent}>
           {getProgressPercent(doorsKnocked, doorTarget)}%
         </Text>
       </Row>
@@ -62,11 +68,11 @@ export function CampaignTotal({ campaign, variant = 'large' }: Props): ReactElem
         value={doorsKnocked}
         pendingValue={pendingCount}
         total={doorTarget}
-        color={look.bar}
-        trackColor={look.track}
+        color={barColor}
+        trackColor={trackColor}
       />
       {pendingCount > 0 && (
-        <Text variant="meta" color={look.text}>
+        <Text variant="meta" color={textColor}>
           {t('campaigns.pendingDoors', { count: pendingCount })}
         </Text>
       )}
@@ -76,5 +82,5 @@ export function CampaignTotal({ campaign, variant = 'large' }: Props): ReactElem
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'baseline' },
-  target: { flexGrow: 1 },
+  percent: { marginLeft: 'auto' },
 });

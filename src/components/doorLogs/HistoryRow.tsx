@@ -20,7 +20,7 @@ const MIN_REJECTION_WIDTH = 220;
 
 interface Props {
   log: HistoryLog;
-  /** Names the building in place of the author. */
+  /** Names the building instead of the author. */
   showsAddress?: boolean;
   onUndo?: (logId: string) => void;
 }
@@ -34,8 +34,9 @@ export function HistoryRow({ log, showsAddress, onUndo }: Props): ReactElement {
   const undoLog = useUndoLog(onUndo);
   const isUndoPending = getUndoneLogIds(useOutboxState().entries).has(log.id);
   const doors = t('doorLogs.doors', { count: log.knocked });
-  const title = `${doors} · ${showsAddress ? log.address : describeAuthor(log, userId)}`;
+  const title = showsAddress ? log.address : `${doors} · ${describeAuthor(log, userId)}`;
   const details = [
+    showsAddress && doors,
     dateFormat.formatNearDateTime(log.loggedAt),
     describeCorrection(log, userId),
     log.rejectionReason && t(`doorLogs.reasons.${log.rejectionReason}`),

@@ -54,7 +54,11 @@ export function PostThread({ post }: { post: Post }): ReactElement {
           <PostArticle post={post} onPressComment={() => inputRef.current?.focus()} />
         }
         ListEmptyComponent={
-          <QueryView query={query} skeleton={<Skeleton rowCount={3} isInset />}>
+          <QueryView
+            query={query}
+            errorTitle={t('comments.loadFailed')}
+            skeleton={<Skeleton rowCount={3} isInset />}
+          >
             {() => (
               <EmptyState
                 icon={MessageCircle}

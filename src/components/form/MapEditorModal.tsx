@@ -1,10 +1,9 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { MapFrame, type MapFrameProps } from '../map/MapFrame';
-import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { MetaLine } from '../ui/MetaLine';
 import { Screen, StickyBar } from '../ui/Screen';
@@ -40,11 +39,10 @@ export function MapEditorModal({
       onRequestClose={onClose}
     >
       <Screen header={<Header title={title} onBack={onClose} />}>
-        <MapFrame label={t('place.mapLabel')} isInteractive style={styles.map} {...mapProps}>
-          <Card style={styles.hint}>
-            <MetaLine icon={Pointer} text={hint} color="text" />
-          </Card>
-        </MapFrame>
+        <View style={styles.hint}>
+          <MetaLine icon={Pointer} text={hint} color="text" />
+        </View>
+        <MapFrame label={t('place.mapLabel')} isInteractive style={styles.map} {...mapProps} />
         <StickyBar>{children}</StickyBar>
       </Screen>
       <ModalToast />
@@ -54,5 +52,5 @@ export function MapEditorModal({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  hint: { margin: spacing.md, pointerEvents: 'none' },
+  hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -10,6 +10,7 @@ import { useServerCommand } from '../../hooks/useServerCommand';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { ApiError } from '../../services/api/errors';
 import { Button } from '../ui/Button';
+import { FieldError } from '../ui/Field';
 import { Header } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 import { Screen, StickyBar } from '../ui/Screen';
@@ -95,10 +96,8 @@ export function RecordForm<
     });
   }
 
-  const submitForm = form.handleSubmit(
-    values => saveRecord(values).catch(showFailure),
-    () => runtime.overlays.showToast(t('forms.checkFields'), 'danger'),
-  );
+  const submitForm = form.handleSubmit(values => saveRecord(values).catch(showFailure));
+  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
 
   return (
     <Screen
@@ -117,6 +116,7 @@ export function RecordForm<
     >
       <ScrollBody>{children(form, record)}</ScrollBody>
       <StickyBar>
+        <FieldError message={hasFieldErrors ? t('forms.checkFields') : undefined} />
         <Button
           label={record ? t('forms.save') : t(`records.${kind}.create`)}
           isDisabled={isUploading}

@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { Row, TextColumn } from '../ui/Layout';
 import { MetaLine } from '../ui/MetaLine';
 import { Text } from '../ui/Text';
 
 export function ProfileHeader(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const { id, displayName, email, neighbourhood } = useProfile();
   return (
     <Row wrap gap="md">
@@ -23,13 +18,6 @@ export function ProfileHeader(): ReactElement {
         </Text>
         {neighbourhood ? <MetaLine icon={MapPin} text={neighbourhood} /> : null}
       </TextColumn>
-      <Button
-        label={t('profile.edit')}
-        accessibilityLabel={t('profile.editTitle')}
-        variant="outlined"
-        size="compact"
-        onPress={() => navigation.navigate('EditProfile')}
-      />
     </Row>
   );
 }

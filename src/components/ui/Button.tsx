@@ -64,7 +64,7 @@ export function Button({
       style={[
         styles.button,
         variant !== 'link' && styles[size],
-        variant === 'outlined' && styles.outlined,
+        variant === 'outlined' && (isDisabled ? styles.disabledOutline : styles.outline),
         { backgroundColor: colors[pair.background] },
         style,
       ]}
@@ -92,7 +92,8 @@ const useStyles = createStyles(colors => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   regular: { minHeight: 48, paddingHorizontal: 20, paddingVertical: spacing.sm },
   compact: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  outlined: { borderWidth: 1, borderColor: colors.inputBorder },
+  outline: { borderWidth: 1, borderColor: colors.inputBorder },
+  disabledOutline: { borderWidth: 1, borderColor: colors.surfaceMuted },
   content: { gap: 6, maxWidth: '100%' },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },

@@ -17,6 +17,8 @@ export type ViewableQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 
 interface Props<Data> {
   query: ViewableQuery<Data>;
   skeleton: ReactElement;
+  /** Names what failed to load, where that is only a part of the screen. */
+  errorTitle?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -36,7 +38,7 @@ export function GoneState({ message }: { message?: string }): ReactElement {
 }
 
 /** Shows a query's loading, error and deleted states. Cached data outlasts a failed refetch. */
-export function QueryView<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
+export function QueryView<Data>({ query, skeleton, errorTitle, children }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   useRefetchOnFocus(query);
 
@@ -53,7 +55,7 @@ export function QueryView<Data>({ query, skeleton, children }: Props<Data>): Rea
     <EmptyState
       isAnnounced
       icon={query.error instanceof OfflineError ? CloudOff : CircleAlert}
-      title={t('failure.loadTitle')}
+      title={errorTitle ?? t('failure.loadTitle')}
       message={describeError(query.error)}
       action={{ label: t('common.retry'), onPress: () => query.refetch() }}
     />

@@ -6,7 +6,7 @@ export const authStrings = {
     emailPlaceholder: 'you@example.org',
     invalidEmail: 'Enter an email address, like you@example.org.',
     sendCode: 'Send me a code',
-    consent: 'No password needed. By continuing you accept the',
+    consent: 'No password. By continuing you accept the',
     consentRules: 'community rules',
     consentAnd: 'and',
     consentPrivacy: 'privacy notice',

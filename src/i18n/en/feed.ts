@@ -24,6 +24,7 @@ export const feedStrings = {
     length: '{{length, number}} / {{maxLength, number}}',
     emptyTitle: 'No comments yet',
     emptyMessage: 'Ask a question, or tell your neighbours what you think.',
+    loadFailed: "Couldn't load the comments",
     removed: 'Comment removed',
     options: 'Options for the comment by {{name}}',
     menuTitle: 'Comment by {{name}}',

@@ -26,7 +26,7 @@ export const organizerStrings = {
       name: 'Name',
       title: 'Title',
       text: 'Text',
-      description: 'Description',
+      description: 'Description (optional)',
       starts: 'Starts',
       ends: 'Ends',
       meetPlace: 'Meeting point',

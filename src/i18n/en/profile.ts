@@ -1,6 +1,5 @@
 export const profileStrings = {
   profile: {
-    edit: 'Edit',
     editTitle: 'Edit profile',
     save: 'Save',
     doors_one: 'Door',
