@@ -74,7 +74,7 @@ export function CorrectLogScreen({ navigation, route }: ScreenProps<'CorrectLog'
             isAnnounced
             tone="warning"
             icon={TriangleAlert}
-            message={t('lead.room', { count: availableDoors })}
+            message={t('lead.maxDoors', { count: availableDoors })}
           />
         )}
         <Button label={t('lead.saveCorrection')} isLoading={isPending} onPress={saveCorrection} />

@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { DoorCounts } from '../../services/api/doorLogs';
 import { Card } from '../ui/Card';
@@ -77,5 +78,5 @@ export function DoorCountsInput({ counts, outcomesPrompt, onChange }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  outcomes: { gap: 8, paddingVertical: 8 },
+  outcomes: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

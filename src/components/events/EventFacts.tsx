@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
-/** When, where and who. */
+/** The event's time, location and attendance. */
 export function EventFacts({
   event,
   isClosed,

@@ -8,13 +8,13 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { FeaturedEventCard } from './FeaturedEventCard';
 
 /** Leaves the edge of the next card visible, which shows that the row scrolls. */
-const CARD_WIDTH_SHARE = 0.84;
+const CARD_WIDTH_RATIO = 0.84;
 
 export function FeaturedEvents({ events }: { events: MovementEvent[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contentWidth = useWindowDimensions().width - 2 * spacing.lg;
-  const cardWidth = events.length > 1 ? Math.round(contentWidth * CARD_WIDTH_SHARE) : contentWidth;
+  const cardWidth = events.length > 1 ? Math.round(contentWidth * CARD_WIDTH_RATIO) : contentWidth;
   return (
     <View style={styles.section}>
       <SectionTitle

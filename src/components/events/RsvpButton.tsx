@@ -8,7 +8,7 @@ interface Props extends Pick<ButtonProps, 'size' | 'variant'> {
   event: MovementEvent;
 }
 
-/** One tap toggles the RSVP. `variant` is the look while the user is not going. */
+/** One tap toggles the RSVP. `variant` applies while the user is not going. */
 export function RsvpButton({ event, variant, size }: Props): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending, variables } = useToggleRsvp();

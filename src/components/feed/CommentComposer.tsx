@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput } from 'react-native';
-import { fonts, radii, spacing } from '../../constants/theme';
+import { fonts, MAX_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../contexts/ThemeContext';
 import { useSendComment } from '../../hooks/feed/useComments';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -55,7 +55,7 @@ export function CommentComposer({ postId, inputRef, onSent }: Props): ReactEleme
           placeholder={t('comments.add')}
           placeholderTextColor={colors.textMuted}
           multiline
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}
           onChangeText={setText}
           style={[styles.input, isTooLong && styles.invalid]}

@@ -48,8 +48,8 @@ export function FormFileField<Values extends FieldValues, Output>({
 }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const [sentShare, setSentShare] = useState(0);
-  const upload = useFileUpload(setSentShare);
+  const [sentRatio, setSentRatio] = useState(0);
+  const upload = useFileUpload(setSentRatio);
   const attachment: Attachment | null = field.value;
 
   function renderContent(): ReactElement {
@@ -57,9 +57,9 @@ export function FormFileField<Values extends FieldValues, Output>({
       return (
         <Card>
           <Text variant="label">
-            {t('upload.progress', { percent: Math.round(sentShare * 100) })}
+            {t('upload.progress', { percent: Math.round(sentRatio * 100) })}
           </Text>
-          <ProgressBar value={sentShare} total={1} />
+          <ProgressBar value={sentRatio} total={1} />
         </Card>
       );
     }

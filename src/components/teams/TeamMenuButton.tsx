@@ -7,7 +7,7 @@ import { useOverlays } from '../../contexts/RuntimeContext';
 import { useCampaign } from '../../hooks/campaigns/useCampaigns';
 import { useTeamAccess } from '../../hooks/teams/useTeamAccess';
 import { useLeaveTeam } from '../../hooks/teams/useTeams';
-import { type MenuAction, useActionMenu } from '../../hooks/useChoiceSheet';
+import { useActionMenu } from '../../hooks/useChoiceSheet';
 import type { Team } from '../../services/api/teams';
 import { IconButton } from '../ui/IconButton';
 
@@ -17,7 +17,7 @@ export function TeamMenuButton({ team }: { team: Team }): ReactElement | null {
   const overlays = useOverlays();
   const showMenu = useActionMenu();
   const leaveTeam = useLeaveTeam(team, navigation.goBack);
-  const access = useTeamAccess(useCampaign(team.campaignId).data, team.id);
+  const { isMember } = useTeamAccess(useCampaign(team.campaignId).data, team.id);
 
   async function confirmLeaving(): Promise<void> {
     const isConfirmed = await overlays.askConfirmation({
@@ -31,20 +31,17 @@ export function TeamMenuButton({ team }: { team: Team }): ReactElement | null {
     }
   }
 
-  const actions: MenuAction[] = [];
-  if (access.isMember) {
-    actions.push({
-      label: t('teams.leave'),
-      icon: LogOut,
-      isDestructive: true,
-      onPress: confirmLeaving,
-    });
-  }
-  return actions.length === 0 ? null : (
+  const leaveAction = {
+    label: t('teams.leave'),
+    icon: LogOut,
+    isDestructive: true,
+    onPress: confirmLeaving,
+  };
+  return isMember ? (
     <IconButton
       label={t('common.moreOptions')}
       icon={Ellipsis}
-      onPress={() => showMenu(team.name, actions)}
+      onPress={() => showMenu(team.name, [leaveAction])}
     />
-  );
+  ) : null;
 }

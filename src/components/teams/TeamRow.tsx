@@ -16,7 +16,7 @@ interface Props {
   onOpen: (teamId: string) => void;
 }
 
-/** A team with its remaining places and, where the user can join it, a Join button. */
+/** A team with its remaining capacity and, where the user can join it, a Join button. */
 export function TeamRow({ campaign, team, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const overlays = useOverlays();

@@ -20,7 +20,7 @@ interface Props {
   onPress?: () => void;
 }
 
-/** A tinted line that needs the user's attention. */
+/** A tinted row with an icon and a message. With `onPress` it is a button. */
 export function NoticeRow({
   message,
   icon: Icon,

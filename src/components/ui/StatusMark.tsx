@@ -4,7 +4,7 @@ import type { ColorName } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { BuildingStatus } from '../../services/api/buildings';
 
-export const statusColors: Record<BuildingStatus, ColorName> = {
+const statusColors: Record<BuildingStatus, ColorName> = {
   todo: 'statusTodo',
   started: 'statusStarted',
   done: 'statusDone',
