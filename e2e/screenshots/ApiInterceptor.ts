@@ -5,6 +5,7 @@ import type { Phone } from '../support/Phone';
 export class ApiInterceptor {
   private handleRoute = route => route.continue();
   private reviver;
+  private suspendedUrls: RegExp | null = null;
   private readonly suspendedRoutes = [];
   private readonly pendingRequests = new Set();
 
@@ -15,8 +16,13 @@ export class ApiInterceptor {
     page.on('requestfinished', request => this.pendingRequests.delete(request));
     page.on('requestfailed', request => this.pendingRequests.delete(request));
     await page.route('/api/**', route => {
-      this.pendingRequests.add(route.request());
-      return route.request().method() === 'GET' ? this.handleRoute(route) : route.continue();
+      const request = route.request();
+      const isGet = request.method() === 'GET';
+      if (isGet && this.suspendedUrls?.test(request.url())) {
+        return this.suspendedRoutes.push(route);
+      }
+      this.pendingRequests.add(request);
+      return isGet ? this.handleRoute(route) : route.continue();
     });
     await page.routeWebSocket(/\/live$/, socket => {
       socket
@@ -25,12 +31,13 @@ export class ApiInterceptor {
     });
   }
 
-  suspendRequests() {
-    this.handleRoute = route => this.suspendedRoutes.push(route);
+  suspendRequests(urlPattern = /./) {
+    this.suspendedUrls = urlPattern;
   }
 
   /** Also fails the suspended requests. */
   async failRequests() {
+    this.suspendedUrls = null;
     this.handleRoute = route => route.fulfill({ status: 500 });
     await Promise.all(this.suspendedRoutes.splice(0).map(this.handleRoute));
     await this.waitUntilIdle();

@@ -1,8 +1,31 @@
+import { expect } from '@playwright/test';
 import { CATALOGUE } from '../support/catalogue';
 import { DEMO_EMAILS, resetServer, test } from '../support/fixtures';
 import { NARROW_VIEWPORT, VIEWPORT } from '../support/Phone';
 import { ApiInterceptor } from './ApiInterceptor';
 import { maximizeValue, removeItems } from './revivers';
+
+const CAMPAIGN_BUILDINGS_URL = /campaigns\/[^/]+\/buildings/;
+
+/** What each screen normally finds in the cache, because an earlier one requested it. */
+const PREFETCHED_URLS = {
+  CampaignMap: CAMPAIGN_BUILDINGS_URL,
+  Street: CAMPAIGN_BUILDINGS_URL,
+  Team: /\/teams\/[^/]+$/,
+  'Team-members': /\/members/,
+  'Team-materials': /\/materials/,
+  Material: /\/files\//,
+  'Material-pdf': /\/files\//,
+  MyRsvps: /going=true/,
+  ManageCampaign: /status=open|\/campaigns\/[^/]+$/,
+};
+
+async function openWithColdCache(phone, api, { name, role, steps }) {
+  api.suspendRequests(PREFETCHED_URLS[name]);
+  await phone.launchApp(DEMO_EMAILS[role]);
+  await phone.performSteps(steps);
+  await expect(phone.getSkeletons()).toBeVisible();
+}
 
 /** Tabs load their data from launch. Any other screen loads its own on the last step. */
 async function openWithoutResponses(phone, api, { role, steps }) {
@@ -21,7 +44,7 @@ async function openWithoutResponses(phone, api, { role, steps }) {
   await phone.page.getByRole('heading').first().waitFor();
 }
 
-/** A screen that loads nothing, or whose data is already cached, has neither state. */
+/** A screen that loads nothing has neither state. */
 async function captureLoadingAndError(phone, api, name) {
   const isLoading = (await phone.getSkeletons().count()) > 0;
   if (isLoading) {
@@ -43,7 +66,8 @@ for (const entry of CATALOGUE) {
     const api = new ApiInterceptor(phone);
     await api.install();
 
-    await openWithoutResponses(phone, api, entry);
+    const openScreen = name in PREFETCHED_URLS ? openWithColdCache : openWithoutResponses;
+    await openScreen(phone, api, entry);
     await captureLoadingAndError(phone, api, name);
 
     await api.restoreResponses();
