@@ -42,7 +42,11 @@ export function MaterialScreen({ navigation, route }: ScreenProps<'Material'>): 
       header={<Header title={title} />}
       offlineDetail={query.data ? t('materials.offlineSaved') : t('materials.offlineNotSaved')}
     >
-      <QueryView query={query} skeleton={<Skeleton blockHeights={[520]} />}>
+      <QueryView
+        query={query}
+        errorTitle={t('materials.downloadFailed')}
+        skeleton={<Skeleton blockHeights={[520]} />}
+      >
         {renderFile}
       </QueryView>
     </Screen>

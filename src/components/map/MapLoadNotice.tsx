@@ -19,7 +19,7 @@ export function MapLoadNotice({ hasFailed, onRetry }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={styles.notice}>
+    <View style={styles.frame}>
       {hasFailed ? (
         <NoticeRow
           isAnnounced
@@ -36,7 +36,7 @@ export function MapLoadNotice({ hasFailed, onRetry }: Props): ReactElement {
           style={styles.progress}
         >
           <ActivityIndicator aria-hidden color={colors.primary} />
-          <Text variant="label" style={styles.label}>
+          <Text variant="label" maxFontSizeMultiplier={1.4}>
             {t('campaigns.loadingBuildings')}
           </Text>
         </Row>
@@ -46,16 +46,20 @@ export function MapLoadNotice({ hasFailed, onRetry }: Props): ReactElement {
 }
 
 const useStyles = createStyles(colors => ({
-  notice: {
+  frame: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
     // Above the map provider's logo, which must stay visible.
     bottom: spacing.xl * 1.5,
-    borderRadius: radii.card,
+    pointerEvents: 'box-none',
+  },
+  progress: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: `0 1px 4px ${colors.shadow}`,
   },
-  progress: { padding: spacing.md },
-  label: { flex: 1 },
 }));

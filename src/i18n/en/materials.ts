@@ -9,6 +9,7 @@ export const materialStrings = {
     page: 'Page {{pageNumber}} of {{pageCount}}',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    downloadFailed: "Couldn't download this file",
     unreadableTitle: "Couldn't open this file",
     unreadableMessage: 'It may be damaged or locked. Ask an organizer to upload it again.',
   },
