@@ -42,12 +42,12 @@ export function BuildingsMap<Item extends MappedBuilding>({
   const [mapWidth, setMapWidth] = useState(useWindowDimensions().width);
   const [focusBounds, setFocusBounds] = useState<Bounds | null>(null);
   const [visibleBounds, setVisibleBounds] = useState(bounds);
-  const index = useClusterIndex(buildings);
+  const marksEveryBuilding = !isClustered && buildings.length <= MAX_MARKER_COUNT;
+  const index = useClusterIndex(marksEveryBuilding ? [] : buildings);
   const clusteredGroups = useMemo(
     () => index.getGroups(visibleBounds, mapWidth),
     [index, visibleBounds, mapWidth],
   );
-  const marksEveryBuilding = !isClustered && buildings.length <= MAX_MARKER_COUNT;
   const groups = marksEveryBuilding
     ? buildings.map(({ lat, lng }, i) => ({ point: { lat, lng }, pointIndexes: [i] }))
     : clusteredGroups;
