@@ -5,7 +5,8 @@ import { LocalNotifier } from '../../../src/services/notifications/LocalNotifier
 
 function createNotifier() {
   const notifications = new FakeNotifications(createDeviceStore({}));
-  return { scheduled: notifications.scheduled, notifier: new LocalNotifier(notifications) };
+  const notifier = new LocalNotifier(notifications);
+  return { notifications, scheduled: notifications.scheduled, notifier };
 }
 
 function buildReminder(dayOffset) {
@@ -43,4 +44,27 @@ it('leaves nothing scheduled by operations that overlap close', async () => {
   ]);
 
   expect(scheduled.size).toBe(0);
+});
+
+it('does not schedule unchanged reminders again', async () => {
+  const { notifications, notifier } = createNotifier();
+  const reminder = buildReminder(1);
+  await notifier.replaceReminders('team', [reminder]);
+  const scheduleNotification = jest.spyOn(notifications, 'scheduleNotification');
+
+  await notifier.replaceReminders('team', [{ ...reminder }]);
+
+  expect(scheduleNotification).not.toHaveBeenCalled();
+});
+
+it('schedules the same reminders again after a failure', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const { notifications, scheduled, notifier } = createNotifier();
+  const reminders = [buildReminder(1)];
+  jest.spyOn(notifications, 'scheduleNotification').mockRejectedValueOnce(new Error('disk full'));
+  await notifier.replaceReminders('team', reminders);
+
+  await notifier.replaceReminders('team', reminders);
+
+  expect(scheduled.size).toBe(1);
 });

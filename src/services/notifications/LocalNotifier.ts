@@ -23,6 +23,7 @@ function getFireTime(reminder: Reminder): number {
 /** Shows and schedules the system notifications of one account, one operation at a time. */
 export class LocalNotifier {
   private readonly operations = new TaskQueue();
+  private readonly scheduledJsonByKind = new Map<ReminderKind, string>();
   private isClosed = false;
 
   constructor(private readonly notifications: Notifications) {}
@@ -44,6 +45,12 @@ export class LocalNotifier {
         .filter(reminder => getFireTime(reminder) > Date.now())
         .sort((a, b) => getFireTime(a) - getFireTime(b))
         .slice(0, MAX_REMINDERS_PER_KIND);
+      // Each live frame changes the campaign that a team's reminder derives from.
+      const json = JSON.stringify(upcomingReminders);
+      if (json === this.scheduledJsonByKind.get(subjectKind)) {
+        return;
+      }
+      this.scheduledJsonByKind.delete(subjectKind);
       const currentIds = upcomingReminders.map(reminder => idPrefix + reminder.subjectId);
       for (const id of await this.notifications.listScheduledIds()) {
         if (id.startsWith(idPrefix) && !currentIds.includes(id)) {
@@ -58,6 +65,7 @@ export class LocalNotifier {
           new Date(getFireTime(reminder)),
         );
       }
+      this.scheduledJsonByKind.set(subjectKind, json);
     });
   }
 
