@@ -5,12 +5,8 @@ export type Post = Schemas['PostRead'];
 
 const PAGE_SIZE = 20;
 
-export function listPosts(
-  http: HttpClient,
-  cursor: string | null,
-  search?: string,
-): Promise<Page<Post>> {
-  return fetchPage(http, '/posts', { cursor, search, limit: PAGE_SIZE });
+export function listPosts(http: HttpClient, cursor: string | null): Promise<Page<Post>> {
+  return fetchPage(http, '/posts', { cursor, limit: PAGE_SIZE });
 }
 
 export async function getPost(http: HttpClient, postId: string): Promise<Post> {
