@@ -90,10 +90,9 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody, "description": "The request was refused"}},
     )
-    # The limit precedes authentication, which takes the request's pooled connection.
-    write_limit = Depends(limit_concurrent_writes, scope="function")
+    # The limit precedes each route's own CurrentUser, which takes the pooled connection.
     api.include_router(
-        door_log_write_router, dependencies=[write_limit, Depends(authenticate_request)]
+        door_log_write_router, dependencies=[Depends(limit_concurrent_writes, scope="function")]
     )
     for router in PUBLIC_ROUTERS:
         api.include_router(router)

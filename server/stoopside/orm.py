@@ -18,12 +18,15 @@ from sqlalchemy import (
     Text,
     Uuid,
     any_,
+    bindparam,
+    cast,
     func,
     literal,
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.types import TypeEngine
 
 from stoopside.errors import NotFoundError
 from stoopside.schemas import ApiModel
@@ -92,6 +95,15 @@ async def get_record(
 def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Build `column = ANY(ids)`. Unlike IN, it binds one parameter for any number of ids."""
     return column == any_(literal(list(ids), UUID_ARRAY))
+
+
+def bind_array(name: str, item_type: type[TypeEngine[Any]]) -> ColumnElement[Any]:
+    """Build an array parameter for a frequent statement.
+
+    PostgreSQL plans a statement anew for each array whose length it can see; a subquery hides it.
+    """
+    array_type = ARRAY(item_type)
+    return cast(select(bindparam(name, type_=array_type)).scalar_subquery(), array_type)
 
 
 async def get_row(

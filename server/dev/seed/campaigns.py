@@ -10,7 +10,8 @@ from dev.seed.grid import AVENUE_NAMES, build_area_polygon, locate_point
 from dev.seed.people import People
 from stoopside.buildings.models import Building
 from stoopside.campaigns.models import Campaign, CampaignSignup, CampaignStatus
-from stoopside.streets.service import StreetDelta, add_to_street_totals, get_or_create_street
+from stoopside.streets.service import get_or_create_street
+from stoopside.streets.totals import StreetDelta, add_to_street_totals
 from stoopside.teams.models import Team, TeamMember
 from stoopside.users.models import User
 

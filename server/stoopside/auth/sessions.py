@@ -3,10 +3,12 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from itertools import starmap
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,6 +22,7 @@ IDLE_TIMEOUT = timedelta(days=90)
 # last_used_at is written at most this often, so that most requests write nothing.
 RENEWAL_INTERVAL = timedelta(hours=12)
 TOKEN_ALGORITHM = "HS256"
+MAX_CACHED_TOKENS = 5000
 
 SELECT_SESSION = (
     select(User.id, User.role, UserSession.last_used_at)
@@ -51,16 +54,13 @@ async def create_session_token(session: AsyncSession, settings: Settings, user: 
 
 
 def encode_token(settings: Settings, session_id: UUID) -> str:
-    return jwt.encode({"sid": str(session_id)}, _load_signing_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(
+        {"sid": str(session_id)}, _load_signing_key(settings.secret_key), TOKEN_ALGORITHM
+    )
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
-    key = _load_signing_key(settings)
-    try:
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("token is malformed or has an invalid signature") from error
-    session_id = UUID(claims["sid"])
+    session_id = _decode_session_id(settings.secret_key, token)
     connection = await session.connection()
     row = (await connection.execute(SELECT_SESSION, {"session_id": session_id})).one_or_none()
     now = get_current_time()
@@ -90,5 +90,16 @@ async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == session_id))
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@lru_cache(maxsize=MAX_CACHED_TOKENS)
+def _decode_session_id(secret_key: SecretStr, token: str) -> UUID:
+    """A token never changes or expires by itself, so one check of its signature is enough."""
+    key = _load_signing_key(secret_key)
+    try:
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("token is malformed or has an invalid signature") from error
+    return UUID(claims["sid"])
+
+
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)

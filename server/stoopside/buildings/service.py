@@ -20,11 +20,8 @@ from stoopside.errors import ConflictError, InvalidFieldsError
 from stoopside.orm import count_rows, get_record
 from stoopside.streets.models import Street
 from stoopside.streets.names import normalize_house_number, normalize_name
-from stoopside.streets.service import (
-    StreetDelta,
-    add_to_street_totals,
-    get_or_create_street,
-)
+from stoopside.streets.service import get_or_create_street
+from stoopside.streets.totals import StreetDelta, add_to_street_totals
 from stoopside.teams.models import Team
 from stoopside.teams.permissions import require_lead, require_member
 

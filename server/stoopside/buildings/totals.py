@@ -8,16 +8,15 @@ from collections.abc import Collection, Mapping
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, any_, bindparam, exists, func, select, update
+from sqlalchemy import Integer, Uuid, any_, bindparam, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.buildings.models import Building
 from stoopside.buildings.queries import PROGRESS_COLUMNS
-from stoopside.buildings.schemas import BuildingProgress
 from stoopside.campaigns.locks import build_lock_key
 from stoopside.campaigns.models import Campaign, CampaignSignup, CampaignStatus
-from stoopside.orm import UUID_ARRAY
-from stoopside.streets.service import StreetDelta, add_to_street_totals
+from stoopside.orm import bind_array
+from stoopside.streets.totals import UPDATE_STREET_TOTALS, StreetDelta, build_street_parameters
 from stoopside.teams.models import TeamMember
 
 
@@ -34,7 +33,7 @@ class LockedBuilding(NamedTuple):
     user_team_id: UUID | None
 
 
-_building_ids = bindparam("building_ids", type_=UUID_ARRAY)
+_building_ids = bind_array("building_ids", Uuid)
 _campaign_ids = (
     select(Building.campaign_id)
     .where(Building.id == any_(_building_ids))
@@ -43,7 +42,7 @@ _campaign_ids = (
     .subquery()
 )
 _deltas = (
-    func.unnest(_building_ids, bindparam("knocked_deltas", type_=ARRAY(Integer)))
+    func.unnest(_building_ids, bind_array("knocked_deltas", Integer))
     .table_valued("building_id", "knocked_delta")
     .render_derived()
 )
@@ -79,6 +78,7 @@ UPDATE_DOORS_KNOCKED = (
     .where(Building.id == _deltas.c.building_id)
     .values(doors_knocked=Building.doors_knocked + _deltas.c.knocked_delta)
     .returning(*PROGRESS_COLUMNS)
+    .add_cte(UPDATE_STREET_TOTALS.cte("updated_streets"))
 )
 
 
@@ -94,25 +94,21 @@ async def lock_buildings(
     return {row.id: LockedBuilding._make(row) for row in rows}
 
 
-async def add_knocked_doors(
-    session: AsyncSession, knocked_deltas: Mapping[LockedBuilding, int]
-) -> list[BuildingProgress]:
-    """Add each delta to its building and street. A zero delta still advances the versions."""
-    if not knocked_deltas:
-        return []
-    connection = await session.connection()
-    rows = await connection.execute(
-        UPDATE_DOORS_KNOCKED,
-        {
-            "building_ids": [building.id for building in knocked_deltas],
-            "knocked_deltas": list(knocked_deltas.values()),
-        },
-    )
-    await add_to_street_totals(
-        session,
-        (
+def build_knocked_parameters(knocked_deltas: Mapping[LockedBuilding, int]) -> dict[str, object]:
+    """Return the parameters of UPDATE_DOORS_KNOCKED."""
+    return {
+        "building_ids": [building.id for building in knocked_deltas],
+        "knocked_deltas": list(knocked_deltas.values()),
+        **build_street_parameters(
             StreetDelta(building.street_id, knocked_delta=delta)
             for building, delta in knocked_deltas.items()
         ),
-    )
-    return [BuildingProgress.model_validate(row) for row in rows]
+    }
+
+
+async def add_knocked_doors(
+    session: AsyncSession, knocked_deltas: Mapping[LockedBuilding, int]
+) -> None:
+    """Add each delta to its building and street. A zero delta still advances the versions."""
+    connection = await session.connection()
+    await connection.execute(UPDATE_DOORS_KNOCKED, build_knocked_parameters(knocked_deltas))

@@ -4,21 +4,43 @@ from collections import Counter
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, insert, select
+from pydantic_core import to_json
+from sqlalchemy import JSON, Text, Uuid, any_, bindparam, cast, func, insert, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.auth.sessions import Principal
 from stoopside.buildings.queries import list_progress
-from stoopside.buildings.totals import LockedBuilding, add_knocked_doors, lock_buildings
+from stoopside.buildings.schemas import BuildingProgress
+from stoopside.buildings.totals import (
+    UPDATE_DOORS_KNOCKED,
+    LockedBuilding,
+    build_knocked_parameters,
+    lock_buildings,
+)
 from stoopside.door_logs.models import DoorLog, RejectionReason
 from stoopside.door_logs.rules import STORED_REASONS, find_rejection_reason
 from stoopside.door_logs.schemas import DoorLogBatchResult, DoorLogCreate, DoorLogResult
-from stoopside.orm import UUID_ARRAY
+from stoopside.orm import bind_array
+
+NEW_LOG_FIELDS = [
+    *DoorLogCreate.model_fields,
+    "campaign_id",
+    "user_id",
+    "team_id",
+    "rejection_reason",
+]
+
+_new_logs = func.json_populate_recordset(
+    literal_column("NULL::door_logs"), cast(bindparam("logs_json", type_=Text), JSON)
+).table_valued(*NEW_LOG_FIELDS)
 
 SELECT_STORED_RESULTS = select(DoorLog.id, DoorLog.rejection_reason).where(
-    DoorLog.id == any_(bindparam("log_ids", type_=UUID_ARRAY))
+    DoorLog.id == any_(bind_array("log_ids", Uuid))
 )
-INSERT_LOGS = insert(DoorLog)
+# One statement, because round trips are most of the cost of a log.
+INSERT_AND_COUNT_LOGS = UPDATE_DOORS_KNOCKED.add_cte(
+    insert(DoorLog).from_select(NEW_LOG_FIELDS, select(_new_logs)).cte("inserted_logs")
+)
 
 
 @dataclass(frozen=True)
@@ -64,9 +86,12 @@ async def submit_logs(
         if reason == RejectionReason.EXCEEDS_DOOR_COUNT:
             overcounted_buildings.add(building)
 
+    progress: list[BuildingProgress] = []
     if new_rows:
-        await connection.execute(INSERT_LOGS, new_rows)
-    progress = await add_knocked_doors(session, knocked_deltas)
+        parameters = build_knocked_parameters(knocked_deltas)
+        parameters["logs_json"] = to_json(new_rows).decode()
+        rows = await connection.execute(INSERT_AND_COUNT_LOGS, parameters)
+        progress += map(BuildingProgress.model_validate, rows)
     # A phone that resends lost the first response, so it needs those buildings' counts too.
     visible_ids = {b.id for b in buildings.values() if b.is_user_signed_up or user.is_organizer}
     if unchanged_ids := visible_ids - {building.id for building in knocked_deltas}:

@@ -1,6 +1,4 @@
-from collections import Counter
-from collections.abc import Iterable, Mapping
-from dataclasses import dataclass
+from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, update
@@ -17,42 +15,10 @@ from stoopside.streets.schemas import StreetProgress, StreetRead
 SELECT_PROGRESS = select(*get_schema_columns(Street, StreetProgress)).where(
     Street.campaign_id == bindparam("campaign_id")
 )
-UPDATE_STREET_TOTALS = (
-    update(Street)
-    .where(Street.id == bindparam("street_id"))
-    .values(
-        door_total=Street.door_total + bindparam("door_delta"),
-        doors_knocked=Street.doors_knocked + bindparam("knocked_delta"),
-        version=Street.version + 1,
-    )
-)
 
 
 class StreetNotEmptyError(ConflictError):
     code = "street_not_empty"
-
-
-@dataclass(frozen=True)
-class StreetDelta:
-    street_id: UUID
-    door_delta: int = 0
-    knocked_delta: int = 0
-
-
-async def add_to_street_totals(session: AsyncSession, deltas: Iterable[StreetDelta]) -> None:
-    """Update each street once, in id order, so that concurrent transactions cannot deadlock."""
-    door_deltas: Counter[UUID] = Counter()
-    knocked_deltas: Counter[UUID] = Counter()
-    for delta in deltas:
-        door_deltas[delta.street_id] += delta.door_delta
-        knocked_deltas[delta.street_id] += delta.knocked_delta
-    parameters = [
-        {"street_id": street_id, "door_delta": delta, "knocked_delta": knocked_deltas[street_id]}
-        for street_id, delta in sorted(door_deltas.items())
-    ]
-    if parameters:
-        connection = await session.connection()
-        await connection.execute(UPDATE_STREET_TOTALS, parameters)
 
 
 async def list_streets(session: AsyncSession, campaign_id: UUID) -> list[StreetRead]:
