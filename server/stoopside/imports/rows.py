@@ -27,6 +27,8 @@ DATE = re.compile(
 )
 # As in "0012" and "12.0".
 ZERO_PADDING = re.compile(r"^0+(?=\d)|(?<=\d)[.,](0{1,2}|0{4,})$")
+# A spreadsheet's number format turns 2003 into "2,003". "2.000" can also mean 2, so it stays.
+GROUPED_NUMBER = re.compile(r"^([1-9]\d?)(?:[, '’]|\.(?!000))(\d{3})$")
 UNREADABLE_TEXT = re.compile(r"[\x00-\x1f\ufffd]|#(REF!|VALUE!|NAME\?|DIV/0!)")
 
 
@@ -71,6 +73,7 @@ class RowParser:
             street, number = split_address(street, is_number_first=self._is_number_first)
         else:
             number = ZERO_PADDING.sub("", _join_cells(row, self._mapping.house_number))
+            number = GROUPED_NUMBER.sub(r"\1\2", number)
         if number.lower() in MISSING_HOUSE_NUMBERS:
             raise SkippedRowError(SkipReason.NO_HOUSE_NUMBER)
         if DATE.fullmatch(number):

@@ -122,6 +122,19 @@ async def test_concurrent_logs_never_exceed_the_building(member, building):
     assert await get_totals(member, building) == (9, 9, 9)
 
 
+async def test_batches_that_share_only_streets_do_not_deadlock(member, create_building):
+    batches = [
+        [await create_building(streetName=f"Street {n}", houseNumber=str(number)) for n in order]
+        for number, order in enumerate([(1, 2, 3), (3, 2, 1)] * 4, 1)
+    ]
+
+    await asyncio.gather(
+        *(send_logs(member, *(build_log(building, 1) for building in batch)) for batch in batches)
+    )
+
+    assert await get_totals(member, batches[0][0]) == (1, 8, 24)
+
+
 async def test_batches_in_opposite_orders_do_not_deadlock(member, create_building):
     buildings = [await create_building(streetName=f"Street {n}", doorCount=16) for n in range(6)]
     orders = [buildings, buildings[::-1]] * 8

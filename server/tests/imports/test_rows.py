@@ -66,6 +66,13 @@ def test_door_value_follows_the_decimal_mark_of_the_coordinates(cells, door_coun
     assert parse_file(build_csv(f"Main St,1,{cells}")).report.door_count == door_count
 
 
+@pytest.mark.parametrize("house_number", ['"2,003"', "2.003", "2 003"])
+def test_thousands_separator_is_removed_from_a_house_number(house_number):
+    [building] = parse_file(build_csv(f"Main St,{house_number},40.8,-73.95,4")).buildings
+
+    assert building.house_number == "2003"
+
+
 def test_projected_coordinates_are_named():
     with pytest.raises(AddressFileError, match="projected"):
         parse_file(build_csv("Rue Haute,1,906010.92,6917321.29", header="street,number,x,y"))
