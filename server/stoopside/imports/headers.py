@@ -20,7 +20,7 @@ FULL_STREET = _list_headers("""
 """)
 STREET = FULL_STREET + _list_headers("""
     street street_name st_name str_name str_nam str_nm road road_name thoroughfare_name
-    libelle_voie nom_de_la_voie nom_de_voie nom_rue voie rue
+    libelle_voie nom_de_la_voie nom_de_voie nom_rue voie rue toponyme
     openbare_ruimte openbare_ruimte_naam naam_openbare_ruimte straatnaam straat
     streetname_nl streetname_fr streetname_de
     straße straßenname stn_label str
@@ -47,7 +47,7 @@ STREET_PARTS_AFTER = [
         "st_postyp posttype street_post_type street_type street_type_code st_type "
         "thoroughfare_descriptor"
     ),
-    _list_headers("street_suffix st_suffix street_suffix_code str_sfx_cd"),
+    _list_headers("street_suffix st_suffix street_sufx street_sfx street_suffix_code str_sfx_cd"),
     _list_headers(
         "st_posdir postdir post_direction street_postdirection suffix_direction "
         "postdirectional sufdir quadrant"
@@ -56,7 +56,7 @@ STREET_PARTS_AFTER = [
 HOUSE_NUMBER = _list_headers("""
     addr:housenumber addr:house house_number house_no house_num house_nr street_number street_no
     street_num st_num address_number add_number addr_num civic_number building_number building_no
-    pao_start_number number_first hse_nbr h_no
+    pao_start_number number_first hse_nbr h_no h_num
     huisnummer huisnr hausnummer hausnr hnr adr_number
     husnr husnummer adressplatsnummer adressnummer gatunummer osoitenumero talonumero katunumero
     numero numero_voie numero_de_voie numero_portal num_portal numpost numext civico

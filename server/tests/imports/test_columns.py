@@ -31,6 +31,8 @@ REGISTERS = {
         "Rue Haute",
         "3 bis",
     ),
+    "french-bal-1.5": ("toponyme;numero;long;lat", "Rue Haute;3;8.2;50.1", "Rue Haute", "3"),
+    "us-parcels": ("StreetNum,StreetName,StreetSufx,y,x", "12,OAK,CT,50.1,8.2", "Oak Ct", "12"),
     "dutch-bag": (
         "openbareruimte;huisnummer;huisletter;huisnummertoevoeging;x;y;lon;lat",
         "Kerkstraat;7;A;2;121000;487000;8.2;50.1",
