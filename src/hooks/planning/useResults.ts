@@ -23,7 +23,7 @@ export function useResults(campaignId: string, teamId?: string): UseQueryResult<
       if (frame.type === 'total' && frame.campaignId === campaignId) {
         timer ??= setTimeout(() => {
           timer = undefined;
-          refetch();
+          refetch({ cancelRefetch: false });
         }, MIN_REFETCH_INTERVAL_MS);
       }
     });
