@@ -64,6 +64,15 @@ it('asks before going back discards counted doors', async () => {
   expect(await phone.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+it('skips a building offline without logging it', async () => {
+  const { phone } = await launchAtBuilding();
+  await phone.setDeviceState({ isOnline: false });
+
+  await phone.pressButton('Skip to 146 West 120 Street');
+
+  expect(await phone.findByRole('heading', { name: '146 West 120 Street' })).toBeOnTheScreen();
+});
+
 it('warns before an over-count is logged', async () => {
   const { phone } = await launchAtBuilding();
 

@@ -90,6 +90,19 @@ it('offers to join a team again after leaving one', async () => {
   expect(await phone.findByRole('button', { name: /^Join a team/ })).toBeOnTheScreen();
 });
 
+it('leads a volunteer who is moved from the open team to their new one', async () => {
+  const { organizer, campaign, member } = await createCanvass();
+  const newTeam = await createTeam(organizer, campaign, { name: 'Team 2' });
+  const phone = await launchApp(member);
+  await openMyTeam(phone);
+  await phone.findByText(/^Next: /);
+  await organizer.api.post(`/teams/${newTeam.id}/members`, { userId: member.user.id });
+
+  await phone.pressButton('My team');
+
+  expect(await phone.findByRole('heading', { name: 'Team 2' })).toBeOnTheScreen();
+});
+
 it('opens directions to the meeting point', async () => {
   const phone = await launchApp((await createCanvass()).member);
   await openMyTeam(phone);

@@ -25,10 +25,6 @@ import { LogSavedCard } from './LogSavedCard';
 
 const INITIAL_COUNTS: DoorCounts = { knocked: 1, answered: 0, notHome: 0, refused: 0 };
 
-function hasEdits(counts: DoorCounts): boolean {
-  return JSON.stringify(counts) !== JSON.stringify(INITIAL_COUNTS);
-}
-
 interface Props {
   building: Building;
   onNext: (building: Building) => void;
@@ -47,7 +43,9 @@ export function DoorLogForm({ building, onNext }: Props): ReactElement {
   const pendingCount = pendingDoors.get(building.id) ?? 0;
   const remainingDoors = Math.max(0, building.doorCount - building.doorsKnocked - pendingCount);
   const isTeamFinished = useIsWalkFinished(building.teamId ?? undefined);
-  useUnsavedChangesGuard(hasEdits(counts) && !logDoors.isSuccess);
+  const isCovered = !hasDoorsLeft(building, pendingDoors);
+  const hasEdits = JSON.stringify(counts) !== JSON.stringify(INITIAL_COUNTS);
+  useUnsavedChangesGuard(hasEdits && !logDoors.isSuccess);
 
   function submitLog(): void {
     if (!isSubmitted.current) {
@@ -89,12 +87,21 @@ export function DoorLogForm({ building, onNext }: Props): ReactElement {
           />
         ) : (
           <>
-            {!hasDoorsLeft(building, pendingDoors) && <Button variant="tinted" {...nextButton} />}
+            {isCovered && <Button variant="tinted" {...nextButton} />}
             <DoorCountsInput
               counts={counts}
               outcomesPrompt={t('doorLogs.outcomesPrompt')}
               onChange={setCounts}
             />
+            {nextBuilding && !isCovered && !hasEdits && (
+              <Button
+                variant="link"
+                size="compact"
+                label={t('doorLogs.skip', { address: nextBuilding.address })}
+                trailingIcon={ArrowRight}
+                onPress={() => onNext(nextBuilding)}
+              />
+            )}
           </>
         )}
         <BuildingHistory buildingId={building.id} onUndo={handleUndo} />

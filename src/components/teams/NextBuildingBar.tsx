@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useTeamBuildings } from '../../hooks/buildings/useBuildings';
 import { useCampaign } from '../../hooks/campaigns/useCampaigns';
 import { useIsWalkFinished, useNextBuilding } from '../../hooks/teams/useNextBuilding';
+import { useTeamAccess } from '../../hooks/teams/useTeamAccess';
 import type { Team } from '../../services/api/teams';
+import { CampaignActionBar } from '../campaigns/CampaignActionBar';
 import { Button } from '../ui/Button';
 import { NoticeRow } from '../ui/NoticeRow';
 import { StickyBar } from '../ui/Screen';
@@ -21,6 +23,11 @@ export function NextBuildingBar({ team }: { team: Team }): ReactElement | null {
   const nextBuilding = useNextBuilding(teamId);
   const isWalkFinished = useIsWalkFinished(teamId);
 
+  const { canCanvass } = useTeamAccess(campaign, teamId);
+  // An organizer can move or remove a volunteer who has this team open.
+  if (campaign && !canCanvass) {
+    return <CampaignActionBar campaign={campaign} />;
+  }
   if (!campaign || !buildingCount) {
     return null;
   }

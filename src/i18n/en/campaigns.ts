@@ -108,6 +108,7 @@ export const campaignStrings = {
     loggedButRejected_one: '1 door not counted',
     loggedButRejected_other: '{{count, number}} doors not counted',
     logMore: 'Log more',
+    skip: 'Skip to {{address}}',
     finish: 'Back to the list',
     saveFailed: "Not saved: this phone couldn't store it. Free some space and try again.",
     overcount_zero: 'Every door here is logged. Your lead will be asked to recount.',
