@@ -5,6 +5,7 @@ import {
   createCanvass,
   createTeam,
   getCampaignTotal,
+  openCampaign,
   submitLog,
 } from '../support/campaigns';
 import {
@@ -16,6 +17,7 @@ import {
   saveForm,
   tapMap,
 } from '../support/organizer';
+import { launchApp } from '../support/phone';
 import { createAccount, createOrganizer } from '../support/server';
 
 const TRIANGLE = [
@@ -70,6 +72,18 @@ it("says how many doors go with a campaign's deletion", async () => {
   const phone = await launchCampaignTools(organizer, 'Details, area and status', 'Delete');
 
   expect(await phone.findByText(/the logs of 7 knocked doors/)).toBeOnTheScreen();
+});
+
+it("closes a deleted campaign's screens", async () => {
+  const phone = await launchApp((await createCanvass()).organizer);
+  await openCampaign(phone);
+  for (const name of ['More options', 'Manage campaign', 'Details, area and status', 'Delete']) {
+    await phone.pressButton(name);
+  }
+
+  await phone.pressButton('Delete for good');
+
+  expect(await phone.findByRole('heading', { name: 'No open campaigns' })).toBeOnTheScreen();
 });
 
 it('offers to resubmit the logs that arrived while a campaign was closed', async () => {

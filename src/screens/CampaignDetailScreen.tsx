@@ -6,7 +6,7 @@ import { CampaignOverview } from '../components/campaigns/CampaignOverview';
 import { CampaignShareButton } from '../components/campaigns/CampaignShareButton';
 import { LiveBadge } from '../components/campaigns/LiveBadge';
 import { Header } from '../components/ui/Header';
-import { QueryView } from '../components/ui/QueryView';
+import { getShownData, QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
 import { useCampaign } from '../hooks/campaigns/useCampaigns';
@@ -15,12 +15,13 @@ import type { ScreenProps } from '../navigation/stack';
 export function CampaignDetailScreen({ route }: ScreenProps<'CampaignDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = useCampaign(route.params.campaignId);
+  const shownCampaign = getShownData(query);
   return (
     <Screen
       header={
-        <Header title={query.data?.name ?? t('campaigns.title')}>
-          {query.data && <LiveBadge status={query.data.status} />}
-          {query.data && <CampaignMenuButton campaign={query.data} />}
+        <Header title={shownCampaign?.name ?? t('campaigns.title')}>
+          {shownCampaign && <LiveBadge status={shownCampaign.status} />}
+          {shownCampaign && <CampaignMenuButton campaign={shownCampaign} />}
         </Header>
       }
       savedAt={query.dataUpdatedAt}

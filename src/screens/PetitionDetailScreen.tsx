@@ -3,21 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { PetitionDetail } from '../components/actions/PetitionDetail';
 import { ShareButtons } from '../components/sharing/ShareButtons';
 import { Header } from '../components/ui/Header';
-import { QueryView } from '../components/ui/QueryView';
+import { getShownData, QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
 import { usePetition } from '../hooks/actions/usePetitions';
 import type { ScreenProps } from '../navigation/stack';
-import { hasErrorCode } from '../services/api/errors';
 
 export function PetitionDetailScreen({ route }: ScreenProps<'PetitionDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = usePetition(route.params.petitionId);
-  const isDeleted = hasErrorCode(query.error, 'not_found');
+  const shownPetition = getShownData(query);
   const header = (
     <Header title={t('petitions.detailTitle')}>
-      {query.data && !isDeleted && (
-        <ShareButtons kind="petitions" id={query.data.id} title={query.data.title} />
+      {shownPetition && (
+        <ShareButtons kind="petitions" id={shownPetition.id} title={shownPetition.title} />
       )}
     </Header>
   );

@@ -3,24 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { PostThread } from '../components/feed/PostThread';
 import { ShareButtons } from '../components/sharing/ShareButtons';
 import { Header } from '../components/ui/Header';
-import { QueryView } from '../components/ui/QueryView';
+import { getShownData, QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
 import { usePost } from '../hooks/feed/usePosts';
 import type { ScreenProps } from '../navigation/stack';
-import { hasErrorCode } from '../services/api/errors';
 
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = usePost(route.params.postId);
-  const isDeleted = hasErrorCode(query.error, 'not_found');
+  const shownPost = getShownData(query);
   return (
     <Screen
       header={
         <Header title={t('feed.postTitle')}>
-          {query.data && !isDeleted && (
-            <ShareButtons kind="posts" id={query.data.id} title={query.data.title} />
-          )}
+          {shownPost && <ShareButtons kind="posts" id={shownPost.id} title={shownPost.title} />}
         </Header>
       }
       savedAt={query.dataUpdatedAt}

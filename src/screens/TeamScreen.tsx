@@ -5,7 +5,7 @@ import { NextBuildingBar } from '../components/teams/NextBuildingBar';
 import { TeamMenuButton } from '../components/teams/TeamMenuButton';
 import { TeamOverview } from '../components/teams/TeamOverview';
 import { Header } from '../components/ui/Header';
-import { QueryView } from '../components/ui/QueryView';
+import { getShownData, QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
 import { useTeam } from '../hooks/teams/useTeams';
@@ -14,12 +14,13 @@ import type { ScreenProps } from '../navigation/stack';
 export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();
   const query = useTeam(route.params.teamId);
+  const shownTeam = getShownData(query);
   return (
     <Screen
       header={
-        <Header title={query.data?.name ?? t('teams.title')}>
-          {query.data && <MemberAvatars teamId={query.data.id} />}
-          {query.data && <TeamMenuButton team={query.data} />}
+        <Header title={shownTeam?.name ?? t('teams.title')}>
+          {shownTeam && <MemberAvatars teamId={shownTeam.id} />}
+          {shownTeam && <TeamMenuButton team={shownTeam} />}
         </Header>
       }
       offlineDetail={t('doorLogs.offlineDetail')}

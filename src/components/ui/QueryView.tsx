@@ -22,6 +22,15 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
+function isUnavailable(error: Error | null): boolean {
+  return hasErrorCode(error, 'not_found', 'forbidden');
+}
+
+/** The data that QueryView shows, for the parts of a screen outside it. */
+export function getShownData<Data>({ data, error }: ViewableQuery<Data>): Data | undefined {
+  return isUnavailable(error) ? undefined : data;
+}
+
 /** A record that was deleted, or that the user may no longer see. */
 export function GoneState({ message }: { message?: string }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +51,7 @@ export function QueryView<Data>({ query, skeleton, errorTitle, children }: Props
   const { t } = useTranslation();
   useRefetchOnFocus(query);
 
-  if (hasErrorCode(query.error, 'not_found', 'forbidden')) {
+  if (isUnavailable(query.error)) {
     return <GoneState message={describeError(query.error)} />;
   }
   if (query.data !== undefined) {

@@ -73,12 +73,20 @@ export function CampaignFormScreen({
     }
   }
 
+  function closeCampaignScreens(): void {
+    const { routes } = navigation.getState();
+    const firstIndex = routes.findIndex(
+      ({ params }) => params && 'campaignId' in params && params.campaignId === route.params.id,
+    );
+    navigation.pop(routes.length - firstIndex);
+  }
+
   return (
     <RecordFormScreen
       definition={definition}
       recordId={route.params.id}
       onSaved={handleSaved}
-      onDeleted={() => navigation.pop(2)}
+      onDeleted={closeCampaignScreens}
     >
       {({ control }) => (
         <>

@@ -15,7 +15,7 @@ import { RowGroup } from '../../components/ui/Card';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
-import { QueryView } from '../../components/ui/QueryView';
+import { getShownData, QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -59,11 +59,12 @@ export function ManageCampaignScreen({
   const { campaignId } = route.params;
   const { t } = useTranslation();
   const query = useCampaign(campaignId);
+  const shownCampaign = getShownData(query);
   return (
     <Screen
       header={
-        <Header title={query.data?.name ?? t('manageCampaign.title')}>
-          {query.data && <LiveBadge status={query.data.status} />}
+        <Header title={shownCampaign?.name ?? t('manageCampaign.title')}>
+          {shownCampaign && <LiveBadge status={shownCampaign.status} />}
           <IconButton
             label={t('manageCampaign.view')}
             icon={Eye}
