@@ -94,7 +94,7 @@ it('offers to resubmit the logs that arrived while a campaign was closed', async
 
   await phone.pressTab('Open');
   await phone.pressButton('Save changes');
-  await phone.pressButton('Resubmit them');
+  await phone.pressButton('Count now');
 
   await phone.findByRole('alert', { name: /^Counted: 1/ });
   expect(await getCampaignTotal(organizer, campaign)).toBe(4);

@@ -115,6 +115,13 @@ test('BuildingLog with a pending log', async ({ openPhone }) => {
   await phone.captureScreen('BuildingLog-undo');
 });
 
+test('JoinTeam after signing up', async ({ openPhone }) => {
+  const phone = await openPhone(DEMO_EMAILS.volunteer);
+  await phone.performSteps([{ tab: 'Door to Door' }, 'Sign up for Buses for 116th']);
+  await expect(phone.getButton('Join Team 1')).toBeVisible();
+  await phone.saveScreenshot('light', 'JoinTeam-toast');
+});
+
 test('dialogs of EventDetail, Profile and PetitionDetail', async ({ openPhone }) => {
   const phone = await openPhone(DEMO_EMAILS.volunteer);
   await phone.setDeviceState({ allowsCalendar: false });

@@ -5,25 +5,41 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
-import { HEADER_HEIGHT, radii, spacing } from '../../constants/theme';
+import { HEADER_HEIGHT, radii, spacing, themes } from '../../constants/theme';
 import { useOverlays } from '../../contexts/RuntimeContext';
-import { createStyles } from '../../contexts/ThemeContext';
-import { NoticeRow } from './NoticeRow';
+import { createStyles, ThemeContext, useTheme } from '../../contexts/ThemeContext';
+import type { ToastTone } from '../../store/Overlays';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 const DURATIONS_MS = { success: 2500, warning: 6000, danger: 6000 };
 
+function ToastCard({ message, tone }: { message: string; tone: ToastTone }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const Icon = tone === 'success' ? CircleCheck : CircleAlert;
+  return (
+    <Row accessible role="alert" style={styles.card}>
+      <Icon size={20} color={colors[tone]} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** Drawn in the opposite theme, so that it stands apart from the content and its notices. */
 function ToastMessage(): ReactElement | null {
   const styles = useStyles();
+  const { scheme } = useTheme();
   const toast = useStore(useOverlays().store, state => state.toast);
   const top = useSafeAreaInsets().top + HEADER_HEIGHT + spacing.sm;
   return (
     toast && (
-      <View accessible role="alert" style={[styles.toast, { top }]}>
-        <NoticeRow
-          message={toast.message}
-          tone={toast.tone}
-          icon={toast.tone === 'success' ? CircleCheck : CircleAlert}
-        />
+      <View style={[styles.frame, { top }]}>
+        <ThemeContext value={scheme === 'dark' ? themes.light : themes.dark}>
+          <ToastCard {...toast} />
+        </ThemeContext>
       </View>
     )
   );
@@ -58,12 +74,20 @@ export function ModalToast(): ReactElement | null {
 }
 
 const useStyles = createStyles(colors => ({
-  toast: {
+  frame: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    alignItems: 'center',
     pointerEvents: 'none',
-    borderRadius: radii.card,
+  },
+  card: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.tabBar,
+    backgroundColor: colors.surfaceMuted,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
+  message: { flexShrink: 1 },
 }));

@@ -15,7 +15,7 @@ export const leadStrings = {
     correctTitle: 'Correct a log',
     saveCorrection: 'Save correction',
     corrected: 'Log corrected.',
-    outcomesPrompt: "The total can't go below these, so lower them first.",
+    outcomesPrompt: "How it went. The total can't be less than these.",
     maxDoors_zero: 'Other logs already cover every door here.',
     maxDoors_one: 'This log can have at most 1 door.',
     maxDoors_other: 'This log can have at most {{count, number}} doors.',

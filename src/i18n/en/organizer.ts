@@ -235,9 +235,8 @@ export const organizerStrings = {
     run: 'Run',
     closedLogsTitle_one: '1 log arrived while it was closed',
     closedLogsTitle_other: '{{count, number}} logs arrived while it was closed',
-    closedLogsMessage:
-      'Count them now? Any that exceed their building go to the lead for a recount.',
-    resubmit: 'Resubmit them',
+    closedLogsMessage: 'A log that exceeds its building goes to the lead for a recount.',
+    resubmit: 'Count now',
     notNow: 'Not now',
     resubmitted:
       'Counted: {{acceptedCount, number}}. Left for a recount: {{rejectedCount, number}}.',
