@@ -88,7 +88,8 @@ export function AreaEditor({ initialCorners, onChange, onClose }: Props): ReactE
   return (
     <MapEditorModal
       title={t('area.title')}
-      hint={t('area.hint')}
+      // The coordinate fields and the keyboard need the hint's space.
+      hint={isTyping ? undefined : t('area.hint')}
       onClose={onClose}
       bounds={initialCorners.length > 0 ? getBounds(initialCorners) : movementBounds}
       focusBounds={focusBounds}

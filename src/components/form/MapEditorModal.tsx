@@ -14,7 +14,7 @@ interface Props extends Pick<
   'bounds' | 'focusBounds' | 'markers' | 'polygons' | 'onPress'
 > {
   title: string;
-  hint: string;
+  hint?: string;
   onClose: () => void;
   /** The controls below the map. */
   children: ReactNode;
@@ -39,9 +39,11 @@ export function MapEditorModal({
       onRequestClose={onClose}
     >
       <Screen header={<Header title={title} onBack={onClose} />}>
-        <View style={styles.hint}>
-          <MetaLine icon={Pointer} text={hint} color="text" />
-        </View>
+        {hint ? (
+          <View style={styles.hint}>
+            <MetaLine icon={Pointer} text={hint} color="text" />
+          </View>
+        ) : null}
         <MapFrame label={t('place.mapLabel')} isInteractive style={styles.map} {...mapProps} />
         <StickyBar>{children}</StickyBar>
       </Screen>
