@@ -1,3 +1,5 @@
+import re
+
 from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
@@ -9,7 +11,7 @@ MEGABYTE = 1024 * 1024
 MAX_JSON_BODY_SIZE = MEGABYTE
 # A 50 MB file plus its multipart framing.
 MAX_UPLOAD_BODY_SIZE = 51 * MEGABYTE
-UPLOAD_PATH_SUFFIXES = ("/files", "/building-imports")
+UPLOAD_PATH = re.compile(r"/files|/campaigns/[^/]+/building-imports")
 
 
 class BodyLimitMiddleware:
@@ -23,7 +25,7 @@ class BodyLimitMiddleware:
         await handler(scope, receive, send)
 
     def _select_handler(self, scope: Scope) -> ASGIApp:
-        is_upload = scope["path"].endswith(UPLOAD_PATH_SUFFIXES)
+        is_upload = UPLOAD_PATH.fullmatch(scope["path"])
         max_size = MAX_UPLOAD_BODY_SIZE if is_upload else MAX_JSON_BODY_SIZE
         content_length = int(Headers(scope=scope).get("content-length", 0))
         if content_length > max_size:

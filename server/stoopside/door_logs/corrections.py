@@ -11,7 +11,7 @@ from stoopside.buildings.schemas import BuildingUpdate
 from stoopside.buildings.service import update_building
 from stoopside.buildings.totals import LockedBuilding, add_knocked_doors, lock_buildings
 from stoopside.campaigns.locks import lock_campaign
-from stoopside.campaigns.models import Campaign
+from stoopside.campaigns.models import Campaign, CampaignStatus
 from stoopside.campaigns.service import check_campaign_is_open
 from stoopside.door_logs.models import IS_REJECTED, DoorLog, RejectionReason
 from stoopside.door_logs.rules import exceeds_door_count, has_valid_counts
@@ -122,6 +122,8 @@ async def _can_correct(
     session: AsyncSession, user: Principal, log: DoorLog, building: LockedBuilding
 ) -> bool:
     """Whether `user` leads the team that made the log, or the team that has its building."""
+    if building.campaign_status == CampaignStatus.DRAFT:
+        return user.is_organizer
     leads_author = await has_lead_access(session, user, log.team_id)
     return leads_author or await has_lead_access(session, user, building.team_id)
 

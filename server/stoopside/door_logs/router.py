@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from stoopside.auth.dependencies import ORGANIZER_ONLY, CurrentUser
 from stoopside.buildings.models import Building
 from stoopside.campaigns.dependencies import VisibleCampaign
+from stoopside.campaigns.queries import get_visible_campaign
 from stoopside.database import DatabaseSession
 from stoopside.door_logs import corrections, queries
 from stoopside.door_logs.dependencies import SyncStateFilter
@@ -93,6 +94,7 @@ async def resubmit_closed_door_logs(
 async def get_door_log(log_id: UUID, session: DatabaseSession, user: CurrentUser) -> DoorLogRead:
     log = await get_record(session, DoorLog, log_id)
     if log.user_id != user.id:
+        await get_visible_campaign(session, user, log.campaign_id)
         await require_member(session, user, log.team_id)
     return await queries.read_log(session, log_id)
 
@@ -103,6 +105,7 @@ async def list_building_door_logs(
 ) -> Page[DoorLogRead]:
     """The building's team and organizers get every log; other users get their own."""
     building = await get_record(session, Building, building_id)
+    await get_visible_campaign(session, user, building.campaign_id)
     conditions = [DoorLog.building_id == building_id]
     if not await has_member_access(session, user, building.team_id):
         conditions.append(DoorLog.user_id == user.id)

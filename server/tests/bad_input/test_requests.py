@@ -30,6 +30,12 @@ async def test_declared_size_over_the_limit_is_refused_unread(organizer, path, m
     assert (response.status_code, body.read_size) == (413, 0)
 
 
+async def test_path_that_ends_like_an_upload_route_has_the_json_limit(client):
+    response = await client.patch("/posts/files", content=bytes(MAX_JSON_BODY_SIZE + 1))
+
+    assert response.status_code == 413
+
+
 async def test_chunked_body_is_refused_at_the_limit(client):
     body = OversizedBody()
 

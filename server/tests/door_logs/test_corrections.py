@@ -170,3 +170,21 @@ async def test_log_is_hidden_from_volunteers_outside_its_team(volunteer, member,
     log = await log_doors(member, building, 3)
 
     assert (await volunteer.get(f"/door-logs/{log['id']}")).status_code == 403
+
+
+async def test_lead_cannot_correct_a_log_of_a_draft(lead, member, building, set_campaign_status):
+    log = await log_doors(member, building, 3)
+    await set_campaign_status("draft")
+
+    assert (await lead.patch(f"/door-logs/{log['id']}", json={"knocked": 2})).status_code == 403
+
+
+@pytest.mark.parametrize("path", ["/door-logs/{id}", "/buildings/{buildingId}/door-logs"])
+async def test_team_cannot_read_the_logs_of_a_draft(
+    lead, member, building, set_campaign_status, path
+):
+    log = build_log(building, 3)
+    await send_logs(member, log)
+    await set_campaign_status("draft")
+
+    assert (await lead.get(path.format(**log))).status_code == 404

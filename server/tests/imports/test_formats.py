@@ -89,6 +89,12 @@ def test_cell_that_starts_with_a_quoted_word_is_text(delimiter):
     assert [street_name for street_name, *_ in buildings] == ['"Old" Mill Road', "Main St"]
 
 
+def test_quoted_cell_may_be_followed_by_a_space():
+    assert read_buildings(build_csv('"Main St" ,"1",40.8,-73.95,4')) == [
+        ("Main St", "1", 40.8, -73.95, 4)
+    ]
+
+
 def test_guessed_encoding_is_reported_with_a_name_to_check():
     assert parse_file(CLEAN_TEXT.encode("cp1252")).report.guessed_spelling == "Allée des Cités"
 

@@ -1,5 +1,6 @@
 import csv
 import io
+import re
 from collections import Counter
 from collections.abc import Iterator
 from itertools import islice
@@ -11,6 +12,7 @@ from stoopside.imports.tables import Table, build_table, count_leading_rows, sco
 # The comma is last, so that it loses a tie that decimal commas cause.
 DELIMITERS = "\t;|,"
 SAMPLE_LENGTH = 65_536
+QUOTED_CELL = re.compile(r'^ *"([^"]*)" *$')
 
 
 def read_delimited_text(text: str) -> Table:
@@ -46,10 +48,10 @@ def _read_grid(lines: list[str], delimiter: str) -> Iterator[list[str]]:
 
 
 def _split_unquoted_line(line: str, delimiter: str, row_number: int) -> list[str]:
-    """Read a line whose quotation marks are text, as in the cell `"Zum Löwen" Apotheke`."""
+    """Read a line in which some quotation marks are text, as in the cell `"Zum Löwen" Apotheke`."""
     cells = line.rstrip("\r\n").split(delimiter)
     if any(cell.count('"') % 2 for cell in cells):
         raise AddressFileError(
             f'Row {row_number:,} has a quotation mark (") that is misplaced or never closed.'
         )
-    return cells
+    return [QUOTED_CELL.sub(r"\1", cell) for cell in cells]
