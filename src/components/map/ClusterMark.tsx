@@ -20,9 +20,9 @@ export const ClusterMark = memo(({ count, started, done }: Props): ReactElement 
   const { colors } = useTheme();
   // Each arc starts at the top and is drawn over the longer one before it.
   const arcs = [
-    { color: colors.border, share: 1 },
-    { color: colors.statusStarted, share: (done + started) / count },
-    { color: colors.statusDone, share: done / count },
+    { color: colors.statusTodo, ratio: 1, opacity: 0.4 },
+    { color: colors.statusStarted, ratio: (done + started) / count },
+    { color: colors.statusDone, ratio: done / count },
   ];
   return (
     <View style={styles.mark}>
@@ -35,7 +35,7 @@ export const ClusterMark = memo(({ count, started, done }: Props): ReactElement 
             fill={colors.surface}
             stroke={colors.shadow}
           />
-          {arcs.map(({ color, share }) => (
+          {arcs.map(({ color, ratio, opacity }) => (
             <Circle
               key={color}
               cx={CENTER}
@@ -43,8 +43,9 @@ export const ClusterMark = memo(({ count, started, done }: Props): ReactElement 
               r={RING_RADIUS}
               fill="none"
               stroke={color}
+              strokeOpacity={opacity}
               strokeWidth={4}
-              strokeDasharray={[share * RING_LENGTH, RING_LENGTH]}
+              strokeDasharray={[ratio * RING_LENGTH, RING_LENGTH]}
               transform={`rotate(-90 ${CENTER} ${CENTER})`}
             />
           ))}
