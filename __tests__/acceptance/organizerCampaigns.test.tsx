@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import {
   createBuilding,
   createCampaign,
@@ -46,6 +46,14 @@ describe('drawing the area', () => {
 
     const [campaign] = await listRecords(organizer, '/campaigns');
     expect(campaign.areaPolygon.coordinates[0].map(String)).toEqual(['0,0', '1,1', '0,2', '0,0']);
+  });
+
+  it('keeps the drawn corners when the editor is closed and opened again', async () => {
+    fireEvent.press(phone.getAllByRole('button', { name: 'Back' }).at(-1));
+
+    await phone.pressButton('Draw the area');
+
+    expect(phone.getByRole('button', { name: 'Undo' })).toBeEnabled();
   });
 
   it('refuses an outline that crosses itself', async () => {

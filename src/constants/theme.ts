@@ -102,6 +102,18 @@ export const avatarColors = [
   '#0E7490',
 ] as const;
 
+/** The hues of `avatarColors`, for lines on a dark map. */
+export const lightAvatarColors = [
+  '#A78BFA',
+  '#F472B6',
+  '#2DD4BF',
+  '#FB923C',
+  '#60A5FA',
+  '#A3E635',
+  '#E879F9',
+  '#22D3EE',
+] as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { input: 8, card: 12, hero: 16, tabBar: 20, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;

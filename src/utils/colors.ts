@@ -1,7 +1,9 @@
 import { avatarColors } from '../constants/theme';
 
-export function getPaletteColor(index: number): string {
-  return avatarColors[index % avatarColors.length] ?? avatarColors[0];
+type Palette = readonly [string, ...string[]];
+
+export function getPaletteColor(index: number, palette: Palette = avatarColors): string {
+  return palette[index % palette.length] ?? palette[0];
 }
 
 export function getColorForId(id: string): string {

@@ -39,23 +39,31 @@ function CornerHandle({ isLast }: { isLast: boolean }): ReactElement {
 
 interface Props {
   initialCorners: Point[];
+  /** The outline after each edit, newest first. It outlives the editor, so Back loses nothing. */
+  history: Point[][];
+  onHistoryChange: (history: Point[][]) => void;
   onChange: (corners: Point[]) => void;
   onClose: () => void;
 }
 
-export function AreaEditor({ initialCorners, onChange, onClose }: Props): ReactElement {
+export function AreaEditor({
+  initialCorners,
+  history,
+  onHistoryChange,
+  onChange,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const movementBounds = useMovementBounds();
   const [isTyping, setIsTyping] = useState(useDevice().MapView === null);
-  // The outline after each edit, newest first.
-  const [history, setHistory] = useState<Point[][]>([]);
   const [focusBounds, setFocusBounds] = useState<Bounds | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const corners = history[0] ?? initialCorners;
+  const [openingCorners] = useState(corners);
   const defect = findOutlineDefect(corners);
   const cornerCount = t('area.cornerCount', { count: corners.length });
-  const setCorners = (newCorners: Point[]): void => setHistory([newCorners, ...history]);
+  const setCorners = (newCorners: Point[]): void => onHistoryChange([newCorners, ...history]);
   useSpokenMessage(cornerCount);
 
   function buildCornerMarker(point: Point, index: number): MapMarker {
@@ -81,6 +89,7 @@ export function AreaEditor({ initialCorners, onChange, onClose }: Props): ReactE
     setWasSubmitted(true);
     if (!defect) {
       onChange(corners);
+      onHistoryChange([]);
       onClose();
     }
   }
@@ -91,7 +100,7 @@ export function AreaEditor({ initialCorners, onChange, onClose }: Props): ReactE
       // The coordinate fields and the keyboard need the hint's space.
       hint={isTyping ? undefined : t('area.hint')}
       onClose={onClose}
-      bounds={initialCorners.length > 0 ? getBounds(initialCorners) : movementBounds}
+      bounds={openingCorners.length > 0 ? getBounds(openingCorners) : movementBounds}
       focusBounds={focusBounds}
       markers={corners.map(buildCornerMarker)}
       polygons={
@@ -114,7 +123,7 @@ export function AreaEditor({ initialCorners, onChange, onClose }: Props): ReactE
           variant="outlined"
           size="compact"
           isDisabled={history.length === 0}
-          onPress={() => setHistory(history.slice(1))}
+          onPress={() => onHistoryChange(history.slice(1))}
         />
         <Button
           label={t('area.clear')}

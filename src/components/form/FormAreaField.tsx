@@ -19,6 +19,7 @@ export function FormAreaField<Values extends FieldValues, Output>({
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isEditing, setIsEditing] = useState(false);
+  const [history, setHistory] = useState<Point[][]>([]);
   const corners: Point[] = field.value;
   const editButton = {
     icon: Pentagon,
@@ -47,6 +48,8 @@ export function FormAreaField<Values extends FieldValues, Output>({
       {isEditing && (
         <AreaEditor
           initialCorners={corners}
+          history={history}
+          onHistoryChange={setHistory}
           onChange={field.onChange}
           onClose={() => setIsEditing(false)}
         />

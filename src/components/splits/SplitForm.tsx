@@ -106,7 +106,7 @@ export function SplitForm({
       />
       <StickyBar>
         {(preview.isFetching || isSubmitting) && (
-          <Column gap="xs">
+          <Column gap="xs" aria-busy>
             <Text variant="meta" color="textMuted">
               {t('splits.computing', { percent: Math.floor(progress.share * 100) })}
             </Text>

@@ -1,7 +1,8 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { avatarColors, lightAvatarColors, spacing } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
 import type { MapMarker } from '../../device/componentProps';
 import type { SplitTeam } from '../../services/api/planning';
 import { getPaletteColor } from '../../utils/colors';
@@ -35,11 +36,12 @@ function isWithinBounds({ lat, lng }: Point, { north, south, east, west }: Bound
 
 export const TerritoryMap = memo(({ teams }: Props): ReactElement => {
   const { t } = useTranslation();
+  const palette = useTheme().scheme === 'dark' ? lightAvatarColors : avatarColors;
   const height = useWindowDimensions().height * 0.44;
   const polygons = teams.map(({ outline }, index) => ({
     id: String(index),
     points: getPolygonCorners(outline),
-    color: getPaletteColor(index),
+    color: getPaletteColor(index, palette),
   }));
   const bounds = getBounds(polygons.flatMap(polygon => polygon.points));
   const [visibleBounds, setVisibleBounds] = useState(bounds);
