@@ -68,9 +68,10 @@ def build_grid_file(street_count=4, block_count=1):
     )
 
 
-def post_import(account, campaign, content, **fields):
+def post_import(account, campaign, content, params=None, **fields):
     return account.post(
         f"/campaigns/{campaign['id']}/building-imports",
+        params=params,
         files={"file": ("addresses", content)},
         data={name: json.dumps(value) for name, value in fields.items()},
     )
@@ -82,9 +83,9 @@ async def import_file(account, campaign, content, **fields):
     return response.json()
 
 
-def post_split(account, campaign, team_count, **fields):
+def post_split(account, campaign, team_count, params=None, **fields):
     body = {"teamCount": team_count, "meetAt": "2030-01-05T15:00:00Z"} | fields
-    return account.post(f"/campaigns/{campaign['id']}/team-splits", json=body)
+    return account.post(f"/campaigns/{campaign['id']}/team-splits", params=params, json=body)
 
 
 async def split_campaign(account, campaign, team_count, **fields):
