@@ -65,6 +65,7 @@ def parse_address_file(
         area = build_outline(np.array(positions), AREA_MARGIN_METERS)
     skipped_row_count = sum(map(len, skipped.values()))
     accented_names = (b.street_name for b in buildings if not b.street_name.isascii())
+    town_name = location.unconfirmed_town_name if location and request.area is None else None
     report = FileReport(
         **dict(choice),
         row_count=len(rows) + skipped_row_count,
@@ -81,9 +82,7 @@ def parse_address_file(
         skipped_rows=_list_skipped_rows(skipped),
         unread_sheet_names=table.unread_sheet_names,
         guessed_spelling=next(accented_names, None) if table.is_encoding_guessed else None,
-        unconfirmed_town_name=location.unconfirmed_town_name
-        if location and not request.area
-        else None,
+        unconfirmed_town_name=town_name,
         area_polygon=area,
         positions=positions,
     )

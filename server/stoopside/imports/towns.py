@@ -11,14 +11,14 @@ from stoopside.geometry import Floats, get_projection_scale, measure_distances
 
 
 class NearestTown(NamedTuple):
-    name: str
+    name: str | None
     distance_meters: float
 
 
 def find_nearest_town(position: Floats) -> NearestTown:
-    """The distance is infinite if the latitude of `position` is impossible."""
+    """An impossible latitude gives no name and an infinite distance."""
     if abs(position[1]) > 90:
-        return NearestTown("", math.inf)
+        return NearestTown(None, math.inf)
     names, positions = _load_towns()
     scale = get_projection_scale(position[None])
     distances = measure_distances(positions * scale, position * scale)

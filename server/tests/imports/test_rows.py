@@ -108,3 +108,7 @@ def test_no_town_is_reported_when_the_axis_order_is_certain(position, fields):
     report = parse_file(build_csv(f"Main St,1,{position},4"), **fields).report
 
     assert (report.building_count, report.unconfirmed_town_name) == (1, None)
+
+
+def test_no_town_is_reported_when_both_axis_orders_are_impossible():
+    assert parse_file(build_csv("Main St,1,120,130,4")).report.unconfirmed_town_name is None
