@@ -14,9 +14,9 @@ from stoopside.auth.router import router as auth_router
 from stoopside.buildings.router import router as buildings_router
 from stoopside.campaigns.router import router as campaigns_router
 from stoopside.comments.router import router as comments_router
-from stoopside.door_logs.dependencies import limit_concurrent_writes
+from stoopside.door_logs.router import correction_router, submission_router
 from stoopside.door_logs.router import router as door_logs_router
-from stoopside.door_logs.router import write_router as door_log_write_router
+from stoopside.door_logs.write_limit import limit_concurrent_writes
 from stoopside.errors import ErrorBody
 from stoopside.events.router import router as events_router
 from stoopside.exports.router import router as exports_router
@@ -90,9 +90,10 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody, "description": "The request was refused"}},
     )
+    api.include_router(submission_router)
     # The limit precedes each route's own CurrentUser, which takes the pooled connection.
     api.include_router(
-        door_log_write_router, dependencies=[Depends(limit_concurrent_writes, scope="function")]
+        correction_router, dependencies=[Depends(limit_concurrent_writes, scope="function")]
     )
     for router in PUBLIC_ROUTERS:
         api.include_router(router)

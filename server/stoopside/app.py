@@ -35,6 +35,7 @@ def create_app(settings: Settings, push_gateway: PushGateway | None = None) -> F
 
     app = create_api(run_background_services)
     app.state.settings = settings
+    app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.publisher = publisher
     app.state.hub = hub

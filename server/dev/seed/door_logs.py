@@ -11,7 +11,7 @@ from dev.seed.clock import SATURDAY, get_local_date, get_local_time
 from stoopside.auth.sessions import Principal
 from stoopside.buildings.models import Building
 from stoopside.door_logs.schemas import DoorLogCreate
-from stoopside.door_logs.submission import submit_logs
+from stoopside.door_logs.submission import record_logs
 from stoopside.orm import get_current_time
 from stoopside.users.models import User
 
@@ -61,4 +61,6 @@ def _build_log(building: Building, knocked: int, logged_at: datetime) -> DoorLog
 
 
 async def _submit_as_user(session: AsyncSession, user: User, logs: list[DoorLogCreate]) -> None:
-    await submit_logs(session, Principal(user.id, session_id=uuid4(), is_organizer=False), logs)
+    author = Principal(user.id, session_id=uuid4(), is_organizer=False)
+    connection = await session.connection()
+    await connection.run_sync(record_logs, author, logs)

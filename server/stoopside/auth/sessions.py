@@ -9,8 +9,9 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import Connection, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from stoopside.auth.models import UserSession
 from stoopside.errors import ForbiddenError, UnauthenticatedError
@@ -60,17 +61,20 @@ def encode_token(settings: Settings, session_id: UUID) -> str:
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
-    session_id = _decode_session_id(settings.secret_key, token)
-    connection = await session.connection()
-    row = (await connection.execute(SELECT_SESSION, {"session_id": session_id})).one_or_none()
+    return await session.run_sync(load_principal, decode_session_id(settings.secret_key, token))
+
+
+def load_principal(database: Session | Connection, session_id: UUID) -> Principal:
+    """Call through `run_sync`, before any other statement: a renewal commits."""
+    row = database.execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
     now = get_current_time()
     if row is None or row.last_used_at < now - IDLE_TIMEOUT:
         raise UnauthenticatedError("session has expired or was revoked")
     if row.last_used_at < now - RENEWAL_INTERVAL:
-        await session.execute(
+        database.execute(
             update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
         )
-        await session.commit()
+        database.commit()
     return Principal(id=row.id, session_id=session_id, is_organizer=row.role == Role.ORGANIZER)
 
 
@@ -91,7 +95,7 @@ async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
 
 
 @lru_cache(maxsize=MAX_CACHED_TOKENS)
-def _decode_session_id(secret_key: SecretStr, token: str) -> UUID:
+def decode_session_id(secret_key: SecretStr, token: str) -> UUID:
     """A token never changes or expires by itself, so one check of its signature is enough."""
     key = _load_signing_key(secret_key)
     try:

@@ -2,16 +2,19 @@ from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Uuid, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.buildings.models import Building
 from stoopside.buildings.schemas import BuildingProgress, BuildingRead
-from stoopside.orm import get_row, get_schema_columns, match_ids
+from stoopside.orm import bind_array, get_row, get_schema_columns
 from stoopside.pagination import Page, PageRequest, fetch_page
 
 PROGRESS_COLUMNS = get_schema_columns(Building, BuildingProgress)
 READ_COLUMNS = get_schema_columns(Building, BuildingRead)
+SELECT_PROGRESS = select(*PROGRESS_COLUMNS).where(
+    Building.id == any_(bind_array("building_ids", Uuid))
+)
 
 
 async def read_building(session: AsyncSession, building_id: UUID) -> BuildingRead:
@@ -33,8 +36,8 @@ async def list_campaign_buildings(
 async def list_progress(
     session: AsyncSession, building_ids: Iterable[UUID]
 ) -> list[BuildingProgress]:
-    statement = select(*PROGRESS_COLUMNS).where(match_ids(Building.id, building_ids))
-    return [BuildingProgress.model_validate(row) for row in await session.execute(statement)]
+    rows = await session.execute(SELECT_PROGRESS, {"building_ids": list(building_ids)})
+    return [BuildingProgress.model_validate(row) for row in rows]
 
 
 async def get_recent_versions(

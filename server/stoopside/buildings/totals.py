@@ -47,10 +47,20 @@ _deltas = (
     .render_derived()
 )
 
-LOCK_CAMPAIGNS_SHARED = select(
-    func.pg_advisory_xact_lock_shared(build_lock_key(_campaign_ids.c.campaign_id))
-)
+_locked_campaign_count = select(
+    func.count(func.pg_advisory_xact_lock_shared(build_lock_key(_campaign_ids.c.campaign_id)))
+).scalar_subquery()
+
+# Rows are filtered before they are locked, so the campaigns' shared locks are taken first. Both
+# kinds are taken in id order, which excludes deadlocks.
 LOCK_BUILDINGS = (
+    select(Building.id)
+    .where(Building.id == any_(_building_ids), _locked_campaign_count > 0)
+    .order_by(Building.id)
+    .with_for_update(key_share=True)
+)
+# A separate statement, because a statement does not see what commits while it waits for a lock.
+SELECT_LOCKED_BUILDINGS = (
     select(
         Building.id,
         Building.campaign_id,
@@ -70,8 +80,6 @@ LOCK_BUILDINGS = (
     )
     .join_from(Building, Campaign)
     .where(Building.id == any_(_building_ids))
-    .order_by(Building.id)
-    .with_for_update(of=Building, key_share=True)
 )
 UPDATE_DOORS_KNOCKED = (
     update(Building)
@@ -85,12 +93,10 @@ UPDATE_DOORS_KNOCKED = (
 async def lock_buildings(
     session: AsyncSession, building_ids: Collection[UUID], user_id: UUID
 ) -> dict[UUID, LockedBuilding]:
-    """Take the campaigns' shared locks, then the row locks in id order to exclude deadlocks."""
     connection = await session.connection()
-    await connection.execute(LOCK_CAMPAIGNS_SHARED, {"building_ids": list(building_ids)})
-    rows = await connection.execute(
-        LOCK_BUILDINGS, {"building_ids": list(building_ids), "user_id": user_id}
-    )
+    parameters = {"building_ids": list(building_ids), "user_id": user_id}
+    await connection.execute(LOCK_BUILDINGS, parameters)
+    rows = await connection.execute(SELECT_LOCKED_BUILDINGS, parameters)
     return {row.id: LockedBuilding._make(row) for row in rows}
 
 

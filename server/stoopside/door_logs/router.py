@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
-from stoopside.auth.dependencies import ORGANIZER_ONLY, CurrentUser
+from stoopside.auth.dependencies import ORGANIZER_ONLY, ClaimedSessionId, CurrentUser
 from stoopside.buildings.models import Building
 from stoopside.campaigns.dependencies import VisibleCampaign
 from stoopside.campaigns.queries import get_visible_campaign
@@ -28,26 +28,28 @@ from stoopside.teams.dependencies import VisibleTeam
 from stoopside.teams.permissions import has_member_access, require_lead, require_member
 
 router = APIRouter(tags=["door logs"])
-write_router = APIRouter(tags=["door logs"])
+correction_router = APIRouter(tags=["door logs"])
+# Its route authenticates inside its own transaction.
+submission_router = APIRouter(tags=["door logs"])
 
 
-@write_router.post("/door-logs")
+@submission_router.post("/door-logs")
 async def submit_door_logs(
     body: DoorLogBatch,
-    session: DatabaseSession,
-    user: CurrentUser,
+    request: Request,
+    session_id: ClaimedSessionId,
     live: LiveUpdates,
     notifier: AppNotifier,
 ) -> DoorLogBatchResult:
     """Record each log once. A log id that is already stored returns its stored result."""
-    submission = await submit_logs(session, user, body.logs)
+    submission = await submit_logs(request.app.state.engine, session_id, body.logs)
     live.publish_buildings(submission.changed_buildings)
     for building in submission.overcounted_buildings:
         notify_leads_of_recount(notifier, building)
     return submission.result
 
 
-@write_router.patch("/door-logs/{log_id}")
+@correction_router.patch("/door-logs/{log_id}")
 async def correct_door_log(
     log_id: UUID,
     body: DoorLogUpdate,
@@ -60,7 +62,7 @@ async def correct_door_log(
     return await queries.read_log(session, log_id)
 
 
-@write_router.delete("/door-logs/{log_id}", status_code=204)
+@correction_router.delete("/door-logs/{log_id}", status_code=204)
 async def remove_door_log(
     log_id: UUID, session: DatabaseSession, user: CurrentUser, live: LiveUpdates
 ) -> None:
@@ -68,7 +70,7 @@ async def remove_door_log(
     live.publish_buildings([building])
 
 
-@write_router.post("/door-logs/{log_id}/resubmission")
+@correction_router.post("/door-logs/{log_id}/resubmission")
 async def resubmit_door_log(
     log_id: UUID,
     session: DatabaseSession,
@@ -82,7 +84,9 @@ async def resubmit_door_log(
     return await queries.read_log(session, log_id)
 
 
-@write_router.post("/campaigns/{campaign_id}/door-log-resubmissions", dependencies=ORGANIZER_ONLY)
+@correction_router.post(
+    "/campaigns/{campaign_id}/door-log-resubmissions", dependencies=ORGANIZER_ONLY
+)
 async def resubmit_closed_door_logs(
     campaign_id: UUID, session: DatabaseSession, user: CurrentUser, live: LiveUpdates
 ) -> ResubmissionSummary:

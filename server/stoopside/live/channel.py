@@ -9,7 +9,7 @@ from uuid import UUID
 from stoopside.buildings.queries import get_recent_versions, list_progress
 from stoopside.campaigns.queries import is_draft_campaign
 from stoopside.database import SessionFactory
-from stoopside.door_logs.dependencies import wait_for_queued_writes
+from stoopside.door_logs.write_limit import wait_for_queued_writes
 from stoopside.live.connection import LiveConnection, broadcast_frame
 from stoopside.live.schemas import InvalidateFrame, TotalFrame
 from stoopside.streets.schemas import StreetProgress

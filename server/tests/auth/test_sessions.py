@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from tests.support.campaigns import build_log, log_doors
+
 
 async def test_request_without_token_returns_401(client):
     assert (await client.get("/me")).status_code == 401
@@ -31,3 +33,19 @@ async def test_use_extends_the_session(volunteer, advance_clock):
     advance_clock(timedelta(days=60))
 
     assert (await volunteer.get("/me")).status_code == 200
+
+
+async def test_door_log_with_a_revoked_token_returns_401(member, building):
+    await member.post("/auth/sign-out")
+
+    response = await member.post("/door-logs", json={"logs": [build_log(building, 3)]})
+
+    assert response.status_code == 401
+
+
+async def test_door_log_extends_the_session(member, building, advance_clock):
+    advance_clock(timedelta(days=60))
+    await log_doors(member, building, 3)
+    advance_clock(timedelta(days=60))
+
+    assert (await member.get_json(f"/buildings/{building['id']}"))["doorsKnocked"] == 3

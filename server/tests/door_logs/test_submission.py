@@ -106,6 +106,24 @@ async def test_resend_returns_the_current_count_of_the_building(member, building
     assert [progress["doorsKnocked"] for progress in response.json()["buildings"]] == [3]
 
 
+async def test_stored_log_id_is_not_counted_for_another_building(member, building, create_building):
+    other_building = await create_building(streetName="Lenox Avenue")
+    log = await log_doors(member, building, 3)
+
+    await log_doors(member, other_building, 2, id=log["id"])
+
+    assert await get_totals(member, other_building) == (0, 0, 3)
+
+
+async def test_batch_with_resent_and_new_logs_counts_each_once(member, building):
+    stored_logs = [build_log(building, 1), build_log(building, 2)]
+    await send_logs(member, *stored_logs)
+
+    await send_logs(member, *stored_logs, build_log(building, 4))
+
+    assert await get_totals(member, building) == (7, 7, 7)
+
+
 async def test_concurrent_resends_are_counted_once(member, building):
     log = build_log(building, 3)
 

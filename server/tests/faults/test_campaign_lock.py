@@ -8,7 +8,7 @@ import pytest
 
 from stoopside.campaigns.locks import lock_campaign
 from stoopside.database import POOL_SIZE
-from stoopside.door_logs.dependencies import MAX_CONCURRENT_WRITES
+from stoopside.door_logs.write_limit import MAX_CONCURRENT_WRITES
 from tests.support.campaigns import get_totals, log_doors
 from tests.support.faults import wait_for_lock_waits
 
