@@ -2,9 +2,9 @@
 
 import asyncio
 import logging
-import time
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
+from typing import NoReturn
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -53,23 +53,17 @@ async def _listen_for_events(engine: AsyncEngine, hub: LiveHub) -> None:
         )
         # Events published while this worker was not listening are lost.
         hub.invalidate_campaigns()
-        while True:
-            await hub.resynchronize_state()
-            await _dispatch_events(payloads, hub, time.monotonic() + RESYNC_INTERVAL_SECONDS)
-            await connection.execute("SELECT 1", timeout=HEALTH_CHECK_TIMEOUT_SECONDS)
+        async with asyncio.TaskGroup() as tasks:
+            tasks.create_task(_dispatch_events(payloads, hub))
+            while True:
+                await hub.resynchronize_state()
+                await asyncio.sleep(RESYNC_INTERVAL_SECONDS)
+                await connection.execute("SELECT 1", timeout=HEALTH_CHECK_TIMEOUT_SECONDS)
     finally:
         connection.terminate()
 
 
-async def _dispatch_events(
-    payloads: asyncio.Queue[str | None], hub: LiveHub, deadline: float
-) -> None:
-    while (timeout := deadline - time.monotonic()) > 0:
-        try:
-            async with asyncio.timeout(timeout):
-                payload = await payloads.get()
-        except TimeoutError:
-            return
-        if payload is None:
-            raise ConnectionResetError("PostgreSQL closed the LISTEN connection")
+async def _dispatch_events(payloads: asyncio.Queue[str | None], hub: LiveHub) -> NoReturn:
+    while (payload := await payloads.get()) is not None:
         await hub.handle_event(event_adapter.validate_json(payload))
+    raise ConnectionResetError("PostgreSQL closed the LISTEN connection")

@@ -24,11 +24,18 @@ class EventPublisher:
         self._next_send_time = 0.0
 
     async def publish_events(self, events: list[LiveEvent]) -> None:
-        """Call after the commit: NOTIFY inside a transaction serializes all commits."""
+        """Call after the commit: NOTIFY inside a transaction serializes all commits.
+
+        Only the caller that schedules a send waits for it.
+        """
+        is_send_scheduled = bool(self._pending_payloads)
         self._pending_payloads += [event.model_dump_json() for event in events]
+        if events and not is_send_scheduled:
+            # Later callers rely on this send, so cancelling this caller must not cancel it.
+            await asyncio.shield(self._send_pending_payloads())
+
+    async def _send_pending_payloads(self) -> None:
         async with self._lock:
-            if not self._pending_payloads:
-                return
             await asyncio.sleep(max(0, self._next_send_time - time.monotonic()))
             self._next_send_time = time.monotonic() + MIN_SEND_INTERVAL_SECONDS
             payloads, self._pending_payloads = self._pending_payloads, []

@@ -1,3 +1,4 @@
+import asyncio
 from socket import SO_RCVBUF, SOL_SOCKET
 
 import pytest
@@ -7,7 +8,7 @@ from stoopside.live import channel, router
 from stoopside.live.connection import MAX_QUEUED_FRAME_COUNT
 from stoopside.live.events import SessionsRevoked
 from tests.support.campaigns import log_doors
-from tests.support.faults import fail_once
+from tests.support.faults import fail_once, wait_until
 from tests.support.notifications import send_notification
 
 
@@ -55,6 +56,27 @@ async def test_broadcasts_survive_an_unexpected_error(
     await log_doors(member, building, 5)
 
     assert (await socket.receive_building(building))["doorsKnocked"] == 5
+
+
+async def test_slow_resynchronization_does_not_block_events(
+    app, monkeypatch, open_socket, member, campaign, building
+):
+    socket = await open_socket(member)
+    await socket.subscribe_to(campaign)
+    has_started, may_finish = asyncio.Event(), asyncio.Event()
+
+    async def resynchronize_slowly():
+        has_started.set()
+        await may_finish.wait()
+
+    monkeypatch.setattr(app.state.hub, "resynchronize_state", resynchronize_slowly)
+    await wait_until(has_started.is_set)
+    try:
+        await log_doors(member, building, 5)
+
+        assert (await socket.receive_building(building))["doorsKnocked"] == 5
+    finally:
+        may_finish.set()
 
 
 async def test_sign_out_during_authentication_closes_the_socket(
