@@ -7,18 +7,19 @@ from datetime import timedelta
 from uuid import UUID
 
 from stoopside.buildings.queries import get_recent_versions, list_progress
+from stoopside.buildings.schemas import BuildingProgress
 from stoopside.campaigns.queries import is_draft_campaign
 from stoopside.database import SessionFactory
 from stoopside.door_logs.write_limit import wait_for_queued_writes
 from stoopside.live.connection import LiveConnection, broadcast_frame
+from stoopside.live.groups import StreetsById, SubscriberGroups
 from stoopside.live.schemas import InvalidateFrame, TotalFrame
-from stoopside.streets.schemas import StreetProgress
 from stoopside.streets.service import read_street_progress
 
 logger = logging.getLogger(__name__)
 
 MIN_FRAME_INTERVAL_SECONDS = 0.025
-QUEUED_WRITES_TIMEOUT_SECONDS = 1
+QUEUED_WRITES_TIMEOUT_SECONDS = 0.2
 RETRY_DELAY_SECONDS = 0.5
 # A row's changed_at precedes its commit, so each resynchronization overlaps the previous one.
 RESYNC_OVERLAP_SECONDS = 10
@@ -28,7 +29,7 @@ class CampaignChannel:
     """Broadcasts one campaign's totals to this worker's subscribers.
 
     One task reads and sends, so frames are in order. It sends at once when idle, and changes
-    that arrive during a broadcast are coalesced into the next frame.
+    that arrive during a broadcast are coalesced into each group's next frame.
 
     A draft's frames go to organizers only. Other subscriptions are suspended instead of removed,
     because the app does not subscribe again when the campaign reopens.
@@ -41,8 +42,9 @@ class CampaignChannel:
         self._is_draft = False
         self._new_subscribers: set[LiveConnection] = set()
         self._changed_building_ids: set[UUID] = set()
-        self._sent_building_versions: dict[UUID, int] = {}
-        self._sent_streets: dict[UUID, StreetProgress] = {}
+        self._read_building_versions: dict[UUID, int] = {}
+        self._streets: StreetsById = {}
+        self._groups = SubscriberGroups()
         self._resynchronized_at = time.monotonic()
         self._has_work = asyncio.Event()
         self._task = asyncio.create_task(self._run_broadcasts())
@@ -55,6 +57,8 @@ class CampaignChannel:
     def remove_subscriber(self, connection: LiveConnection) -> None:
         """The task ends with the last subscriber."""
         self.subscribers.discard(connection)
+        self._new_subscribers.discard(connection)
+        self._groups.remove_connection(connection)
         if not self.subscribers:
             self._has_work.set()
 
@@ -64,7 +68,7 @@ class CampaignChannel:
 
     def send_invalidation(self) -> None:
         frame = InvalidateFrame(type="invalidate", campaign_id=self._campaign_id)
-        broadcast_frame(self._get_recipients(), frame)
+        broadcast_frame(self._select_recipients(self.subscribers), frame)
         self._has_work.set()
 
     async def resynchronize_totals(self) -> None:
@@ -77,20 +81,22 @@ class CampaignChannel:
         self.mark_buildings_changed(
             building_id
             for building_id, version in versions.items()
-            if version > self._sent_building_versions.get(building_id, 0)
+            if version > self._read_building_versions.get(building_id, 0)
         )
 
-    def _get_recipients(self) -> set[LiveConnection]:
+    def _select_recipients(self, connections: set[LiveConnection]) -> set[LiveConnection]:
         if self._is_draft:
-            return {connection for connection in self.subscribers if connection.user.is_organizer}
-        return self.subscribers
+            return {connection for connection in connections if connection.user.is_organizer}
+        return connections
 
     async def _run_broadcasts(self) -> None:
         while await self._has_work.wait() and self.subscribers:
             self._has_work.clear()
             building_ids, self._changed_building_ids = self._changed_building_ids, set()
             try:
-                await self._broadcast_totals(building_ids)
+                buildings = await self._read_totals(building_ids)
+                self._send_snapshots(buildings)
+                self._send_changes_to_next_group()
             except Exception as error:
                 # Without this task the totals would freeze, so no error may end it.
                 logger.warning("reading campaign_id=%s failed: %r", self._campaign_id, error)
@@ -98,45 +104,57 @@ class CampaignChannel:
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
             await _pause_after_sending()
 
-    async def _broadcast_totals(self, building_ids: set[UUID]) -> None:
+    async def _read_totals(self, building_ids: set[UUID]) -> list[BuildingProgress]:
+        """Update the streets and the draft status, and return the buildings of `building_ids`."""
         async with self._session_factory() as session:
             # Streets are read second, so that the total includes every building of the frame.
             buildings = await list_progress(session, building_ids) if building_ids else []
-            streets = await read_street_progress(session, self._campaign_id, self._sent_streets)
+            self._streets = await read_street_progress(session, self._campaign_id, self._streets)
             was_draft = self._is_draft
             self._is_draft = await is_draft_campaign(session, self._campaign_id)
         if was_draft and not self._is_draft:
             self.send_invalidation()
-        recipients = self._get_recipients()
-        snapshot = TotalFrame(
+        self._groups.add_unsent_buildings(buildings)
+        self._read_building_versions |= {building.id: building.version for building in buildings}
+        return buildings
+
+    def _send_snapshots(self, buildings: list[BuildingProgress]) -> None:
+        connections, self._new_subscribers = self._new_subscribers, set()
+        if connections:
+            self._send_total(connections, buildings, sent_streets={})
+        for connection in connections:
+            self._groups.add_connection(connection, self._streets)
+
+    def _send_changes_to_next_group(self) -> None:
+        if group := self._groups.find_outdated_group(self._streets):
+            self._send_total(group.connections, group.unsent_buildings.values(), group.sent_streets)
+            self._groups.mark_group_sent(group, self._streets)
+        if self._groups.find_outdated_group(self._streets):
+            self._has_work.set()
+
+    def _send_total(
+        self,
+        connections: set[LiveConnection],
+        buildings: Iterable[BuildingProgress],
+        sent_streets: StreetsById,
+    ) -> None:
+        streets = self._streets.values()
+        frame = TotalFrame(
             type="total",
             campaign_id=self._campaign_id,
-            doors_knocked=sum(street.doors_knocked for street in streets.values()),
-            streets=list(streets.values()),
-            buildings=buildings,
+            doors_knocked=sum(street.doors_knocked for street in streets),
+            streets=[street for street in streets if street is not sent_streets.get(street.id)],
+            buildings=list(buildings),
         )
-        new_subscribers, self._new_subscribers = self._new_subscribers & recipients, set()
-        if new_subscribers:
-            broadcast_frame(new_subscribers, snapshot)
-
-        if buildings or streets != self._sent_streets:
-            changed_streets = [
-                street
-                for street in streets.values()
-                if street is not self._sent_streets.get(street.id)
-            ]
-            update = snapshot.model_copy(update={"streets": changed_streets})
-            broadcast_frame(recipients - new_subscribers, update)
-        self._sent_streets = streets
-        self._sent_building_versions |= {building.id: building.version for building in buildings}
+        broadcast_frame(self._select_recipients(connections), frame)
 
 
 async def _pause_after_sending() -> None:
-    """Leave requests as much time as the sending took, and more while logs are queued."""
+    """Leave requests half the time that the sending took, and more while logs are queued."""
     started_at = time.monotonic()
     # The connections' send tasks are already scheduled, so they finish before any timer fires.
     await asyncio.sleep(0.001)
     send_seconds = time.monotonic() - started_at
-    await asyncio.sleep(max(MIN_FRAME_INTERVAL_SECONDS, send_seconds))
+    await asyncio.sleep(max(MIN_FRAME_INTERVAL_SECONDS - send_seconds, send_seconds / 2))
     with suppress(TimeoutError):
         await asyncio.wait_for(wait_for_queued_writes(), QUEUED_WRITES_TIMEOUT_SECONDS)
