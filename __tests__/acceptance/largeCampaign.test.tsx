@@ -71,7 +71,7 @@ it('opens a street after an offline restart', async () => {
 
 it('maps the stored buildings while their refetch is pending', async () => {
   await restartAfterDownload();
-  stallRequests(request => request.url.endsWith('/buildings'));
+  stallRequests(request => /\/(buildings|building-changes)$/.test(request.url));
   await phone.setDeviceState({ isOnline: true });
 
   await openCampaign(phone);

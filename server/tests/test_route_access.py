@@ -29,6 +29,7 @@ MEMBER_ROUTES = {
     "GET /buildings/{}/door-logs",
     "GET /campaigns",
     "GET /campaigns/{}",
+    "GET /campaigns/{}/building-changes",
     "GET /campaigns/{}/buildings",
     "GET /campaigns/{}/materials",
     "DELETE /campaigns/{}/signup",

@@ -59,6 +59,6 @@ class Building(Record):
     mark: Mapped[LeadMark | None]
     access_status: Mapped[AccessStatus | None]
     status: Mapped[BuildingStatus] = mapped_column(Computed(STATUS_EXPRESSION, persisted=True))
-    # Every UPDATE advances both: phones compare `version`, and /live rereads by `changed_at`.
+    # Every UPDATE advances both: phones compare `version`, and changes are found by `changed_at`.
     version: Mapped[int] = mapped_column(default=1, onupdate=text("buildings.version + 1"))
     changed_at: Mapped[datetime | None] = mapped_column(onupdate=func.clock_timestamp())

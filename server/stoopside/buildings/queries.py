@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, func, select
+from sqlalchemy import ColumnElement, Uuid, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stoopside.buildings.models import Building
@@ -40,13 +40,17 @@ async def list_progress(
     return [BuildingProgress.model_validate(row) for row in rows]
 
 
+def match_recent_changes(max_age: timedelta) -> ColumnElement[bool]:
+    return Building.changed_at > func.now() - max_age
+
+
 async def get_recent_versions(
     session: AsyncSession, campaign_id: UUID, max_age: timedelta
 ) -> dict[UUID, int]:
     """Return the version of each building that changed within `max_age`."""
     rows = await session.execute(
         select(Building.id, Building.version).where(
-            Building.campaign_id == campaign_id, Building.changed_at > func.now() - max_age
+            Building.campaign_id == campaign_id, match_recent_changes(max_age)
         )
     )
     return {row.id: row.version for row in rows}

@@ -4,8 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from stoopside.auth.dependencies import ORGANIZER_ONLY, CurrentUser
-from stoopside.buildings import queries, service, team_buildings
-from stoopside.buildings.schemas import BuildingCreate, BuildingRead, BuildingUpdate
+from stoopside.buildings import changes, queries, service, team_buildings
+from stoopside.buildings.schemas import (
+    BuildingChanges,
+    BuildingCreate,
+    BuildingRead,
+    BuildingUpdate,
+)
 from stoopside.campaigns.dependencies import VisibleCampaign
 from stoopside.campaigns.queries import get_visible_campaign
 from stoopside.database import DatabaseSession
@@ -24,6 +29,15 @@ async def list_campaign_buildings(
     street_id: Annotated[UUID | None, Query(alias="streetId")] = None,
 ) -> Page[BuildingRead]:
     return await queries.list_campaign_buildings(session, campaign.id, paging, street_id)
+
+
+@router.get("/campaigns/{campaign_id}/building-changes")
+async def get_building_changes(
+    campaign: VisibleCampaign,
+    session: DatabaseSession,
+    max_age_seconds: Annotated[int, Query(alias="maxAgeSeconds", ge=0)] = 60,
+) -> BuildingChanges:
+    return await changes.read_building_changes(session, campaign.id, max_age_seconds)
 
 
 @router.get("/teams/{team_id}/buildings")

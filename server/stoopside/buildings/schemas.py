@@ -56,3 +56,14 @@ class BuildingRead(BuildingProgress):
     address: str
     lat: float
     lng: float
+
+
+class BuildingChanges(ApiModel):
+    """Recently changed buildings, which may not be all that changed.
+
+    `checksum` is the sum, over every building of the campaign, of its `version` and the first eight
+    hexadecimal digits of its `id`. A list with another checksum is outdated.
+    """
+
+    buildings: list[BuildingRead]
+    checksum: int

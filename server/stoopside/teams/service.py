@@ -1,8 +1,10 @@
 from operator import attrgetter
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stoopside.buildings.models import Building
 from stoopside.campaigns.locks import lock_campaign
 from stoopside.errors import ConflictError, InvalidFieldsError
 from stoopside.notifications.notifier import Notifier
@@ -44,4 +46,6 @@ async def update_team(
 async def delete_team(session: AsyncSession, team: Team) -> None:
     # Unassigning the buildings locks their rows in no fixed order, so logs must not be running.
     await lock_campaign(session, team.campaign_id)
+    # The foreign key would also unassign them, but without advancing their versions.
+    await session.execute(update(Building).filter_by(team_id=team.id).values(team_id=None))
     await session.delete(await get_record(session, Team, team.id))

@@ -2,6 +2,7 @@ import { fetchAllPages, type HttpClient, type ListOptions } from './client';
 import type { Schemas } from './types';
 
 export type Building = Schemas['BuildingRead'];
+export type BuildingChanges = Schemas['BuildingChanges'];
 export type BuildingProgress = Schemas['BuildingProgress'];
 export type BuildingStatus = Schemas['BuildingStatus'];
 export type BuildingUpdate = Schemas['BuildingUpdate'];
@@ -12,6 +13,16 @@ export function listCampaignBuildings(
   options?: ListOptions<Building>,
 ): Promise<Building[]> {
   return fetchAllPages(http, `/campaigns/${campaignId}/buildings`, {}, options);
+}
+
+export async function getBuildingChanges(
+  http: HttpClient,
+  campaignId: string,
+  maxAgeSeconds: number,
+  signal: AbortSignal,
+): Promise<BuildingChanges> {
+  const path = `/campaigns/${campaignId}/building-changes`;
+  return (await http.get(path, { params: { maxAgeSeconds }, signal })).data;
 }
 
 export function listStreetBuildings(
