@@ -18,7 +18,7 @@ from stoopside.notifications.gateway import InboxPushGateway, PushGateway
 from stoopside.settings import Settings
 
 # At the default of 700, broadcasts to thousands of sockets keep triggering full collections.
-GC_THRESHOLD = 50_000
+GC_THRESHOLD = 10_000
 
 
 def create_app(settings: Settings, push_gateway: PushGateway | None = None) -> FastAPI:

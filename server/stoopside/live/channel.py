@@ -18,7 +18,9 @@ from stoopside.streets.service import read_street_progress
 
 logger = logging.getLogger(__name__)
 
+# Between two frames to one subscriber, so each group of a rotation waits its share.
 MIN_FRAME_INTERVAL_SECONDS = 0.025
+PAUSE_RATIO = 0.25
 QUEUED_WRITES_TIMEOUT_SECONDS = 0.2
 RETRY_DELAY_SECONDS = 0.5
 # A row's changed_at precedes its commit, so each resynchronization overlaps the previous one.
@@ -102,7 +104,7 @@ class CampaignChannel:
                 logger.warning("reading campaign_id=%s failed: %r", self._campaign_id, error)
                 self.mark_buildings_changed(building_ids)
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
-            await _pause_after_sending()
+            await _pause_after_sending(MIN_FRAME_INTERVAL_SECONDS / max(1, len(self._groups)))
 
     async def _read_totals(self, building_ids: set[UUID]) -> list[BuildingProgress]:
         """Update the streets and the draft status, and return the buildings of `building_ids`."""
@@ -149,12 +151,12 @@ class CampaignChannel:
         broadcast_frame(self._select_recipients(connections), frame)
 
 
-async def _pause_after_sending() -> None:
-    """Leave requests half the time that the sending took, and more while logs are queued."""
+async def _pause_after_sending(min_turn_seconds: float) -> None:
+    """Leave requests a share of the time that the sending took, and more while logs are queued."""
     started_at = time.monotonic()
     # The connections' send tasks are already scheduled, so they finish before any timer fires.
     await asyncio.sleep(0.001)
     send_seconds = time.monotonic() - started_at
-    await asyncio.sleep(max(MIN_FRAME_INTERVAL_SECONDS - send_seconds, send_seconds / 2))
+    await asyncio.sleep(max(min_turn_seconds - send_seconds, send_seconds * PAUSE_RATIO))
     with suppress(TimeoutError):
         await asyncio.wait_for(wait_for_queued_writes(), QUEUED_WRITES_TIMEOUT_SECONDS)

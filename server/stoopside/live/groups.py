@@ -30,6 +30,9 @@ class SubscriberGroups:
         # The group that has waited longest is first.
         self._groups: list[SubscriberGroup] = []
 
+    def __len__(self) -> int:
+        return len(self._groups)
+
     def add_connection(self, connection: LiveConnection, sent_streets: StreetsById) -> None:
         if any(connection in group.connections for group in self._groups):
             return
