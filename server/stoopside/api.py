@@ -84,7 +84,7 @@ class StoopsideApi(FastAPI):
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     api = StoopsideApi(
         title="Stoopside",
-        version="1.1.0",
+        version="1.2.0",
         lifespan=lifespan,
         openapi_url=None,
         generate_unique_id_function=lambda route: route.name,
