@@ -38,9 +38,8 @@ async def read_building_changes(
         .subquery()
     )
     # One statement, so that no log commits between the checksum and the changes.
-    rows = (
-        await session.execute(select(summary, changes).outerjoin_from(summary, changes, true()))
-    ).all()
+    statement = select(summary, changes).outerjoin_from(summary, changes, true())
+    rows = (await session.execute(statement)).all()
     return BuildingChanges(
         buildings=[BuildingRead.model_validate(row) for row in rows if row.id is not None],
         checksum=rows[0].checksum,

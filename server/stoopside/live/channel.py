@@ -18,7 +18,7 @@ from stoopside.streets.service import read_street_progress
 
 logger = logging.getLogger(__name__)
 
-# Between two frames to one subscriber, so each group of a rotation waits its share.
+# Between two frames to one subscriber. The interval between groups is this over the group count.
 MIN_FRAME_INTERVAL_SECONDS = 0.025
 PAUSE_RATIO = 0.25
 QUEUED_WRITES_TIMEOUT_SECONDS = 0.2
@@ -151,12 +151,12 @@ class CampaignChannel:
         broadcast_frame(self._select_recipients(connections), frame)
 
 
-async def _pause_after_sending(min_turn_seconds: float) -> None:
+async def _pause_after_sending(min_interval_seconds: float) -> None:
     """Leave requests a share of the time that the sending took, and more while logs are queued."""
     started_at = time.monotonic()
     # The connections' send tasks are already scheduled, so they finish before any timer fires.
     await asyncio.sleep(0.001)
     send_seconds = time.monotonic() - started_at
-    await asyncio.sleep(max(min_turn_seconds - send_seconds, send_seconds * PAUSE_RATIO))
+    await asyncio.sleep(max(min_interval_seconds - send_seconds, send_seconds * PAUSE_RATIO))
     with suppress(TimeoutError):
         await asyncio.wait_for(wait_for_queued_writes(), QUEUED_WRITES_TIMEOUT_SECONDS)

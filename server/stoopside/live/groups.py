@@ -1,7 +1,7 @@
-"""Divides a campaign's subscribers into groups that are sent their frames in rotation.
+"""Divides a campaign's subscribers into groups that are sent their frames round-robin.
 
 A worker serves no request while it sends. It records the waiting logs between two groups, and the
-next group's frame includes them, so a log reaches every subscriber within one rotation.
+next group's frame includes them, so a log reaches every subscriber within one round.
 """
 
 from collections.abc import Mapping

@@ -52,7 +52,7 @@ async def test_log_reaches_every_group(sockets, member, building):
     assert [progress["doorsKnocked"] for progress in received] == [5] * len(sockets)
 
 
-async def test_group_misses_no_street_that_changed_during_the_rotation(
+async def test_group_misses_no_street_that_changed_during_a_round(
     open_socket, member, campaign, create_building
 ):
     buildings = [await create_building(streetName=f"West {number} Street") for number in range(12)]
@@ -82,26 +82,26 @@ async def test_group_misses_no_building_of_concurrent_logs(sockets, member, crea
         assert received_ids == {building["id"] for building in buildings}
 
 
-def test_groups_are_sent_in_rotation_while_totals_keep_changing():
+def test_groups_are_sent_round_robin_while_totals_keep_changing():
     subscriber_groups = build_groups("a", "b", "c")
 
-    turns = [take_next_connections(subscriber_groups) for _ in range(3)]
+    recipients = [take_next_connections(subscriber_groups) for _ in range(3)]
 
-    assert turns == [{"a", "b"}, {"c"}, {"a", "b"}]
+    assert recipients == [{"a", "b"}, {"c"}, {"a", "b"}]
 
 
 def test_connection_that_subscribes_twice_is_in_one_group():
     subscriber_groups = build_groups("a", "b", "c", "a")
 
-    turns = [take_next_connections(subscriber_groups) for _ in range(2)]
+    recipients = [take_next_connections(subscriber_groups) for _ in range(2)]
 
-    assert turns == [{"a", "b"}, {"c"}]
+    assert recipients == [{"a", "b"}, {"c"}]
 
 
-def test_group_without_connections_leaves_the_rotation():
+def test_group_without_connections_is_removed():
     subscriber_groups = build_groups("a", "b", "c")
 
     subscriber_groups.remove_connection("c")
 
-    turns = [take_next_connections(subscriber_groups) for _ in range(2)]
-    assert turns == [{"a", "b"}, {"a", "b"}]
+    recipients = [take_next_connections(subscriber_groups) for _ in range(2)]
+    assert recipients == [{"a", "b"}, {"a", "b"}]
